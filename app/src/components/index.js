@@ -1,0 +1,7 @@
+export * from "./base/index.js";
+export * from "./chat/index.js";
+export * from "./composer/index.js";
+export * from "./conversations/index.js";
+export * from "./moderation/index.js";
+export * from "./safety/index.js";
+export * from "./settings/index.js";

@@ -1,0 +1,7 @@
+export * from "./auth/index.js";
+export * from "./chat/index.js";
+export * from "./conversations/index.js";
+export * from "./moderation/index.js";
+export * from "./resources/index.js";
+export * from "./safety/index.js";
+export * from "./settings/index.js";
