@@ -1,0 +1,15 @@
+/** A single-event emitter that runs in Node, Jest and the browser. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(value) {
+      [...listeners].forEach((listener) => listener(value));
+    },
+  };
+}
