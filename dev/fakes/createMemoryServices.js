@@ -1,5 +1,6 @@
 import { io } from "socket.io-client";
 
+import { createAppStateFake } from "./createAppStateFake.js";
 import { createEmitter } from "./createEmitter.js";
 import { createSystemFakes } from "./createSystemFakes.js";
 
@@ -61,9 +62,8 @@ function createMemoryPhotos() {
  */
 export function createMemoryServices(overrides) {
   const networkEmitter = createEmitter();
-  const appStateEmitter = createEmitter();
+  const { setAppState, ...appState } = createAppStateFake("active");
   let isOnline = true;
-  let appState = "active";
 
   const { controls, openSystemSettings, ...systemFakes } = createSystemFakes({
     regionCode: "US",
@@ -76,10 +76,7 @@ export function createMemoryServices(overrides) {
       isOnline = value;
       networkEmitter.emit(value);
     },
-    setAppState(value) {
-      appState = value;
-      appStateEmitter.emit(value);
-    },
+    setAppState,
   });
 
   return {
@@ -97,10 +94,7 @@ export function createMemoryServices(overrides) {
         return networkEmitter.subscribe(listener);
       },
     },
-    appState: {
-      subscribe: appStateEmitter.subscribe,
-      getState: () => appState,
-    },
+    appState,
     links: {
       async openUrl(url) {
         if (!controls.canOpenUrls) throw new Error(`no handler for URL ${url}`);

@@ -1,0 +1,24 @@
+import { API_URL } from "./apiUrl.js";
+import { biometrics } from "./biometrics.js";
+import { createPhotos } from "./createPhotos.js";
+import { createPortableServices } from "./createPortableServices.js";
+import { createPushGateway } from "./createPushGateway.js";
+import { notifications } from "./notifications.js";
+import { photoFileStore } from "./photoFileStore.js";
+import { sharing } from "./sharing.js";
+import { deleteTemporaryFiles } from "./temporaryFiles.js";
+import { tokenStore } from "./tokenStore.js";
+
+/** Everything outside the app that `<App>` uses on a phone. Call it once. */
+export function createDeviceServices() {
+  deleteTemporaryFiles();
+  return {
+    ...createPortableServices(API_URL),
+    biometrics,
+    createPushGateway,
+    notifications,
+    photos: createPhotos(photoFileStore),
+    sharing,
+    tokenStore,
+  };
+}
