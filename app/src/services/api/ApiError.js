@@ -1,0 +1,23 @@
+const TRANSIENT_CODES = [
+  "timeout",
+  "unreachable",
+  "internal_error",
+  "service_unavailable",
+];
+
+/**
+ * A failed request or acknowledgement. `code` is one of the server's codes, or
+ * `timeout`, `unreachable` or `session_ended` (succeeded after sign-out).
+ */
+export class ApiError extends Error {
+  constructor({ message, ...fields }) {
+    super(message);
+    this.name = "ApiError";
+    Object.assign(this, fields);
+  }
+}
+
+/** Returns true when repeating the request that caused `error` may succeed. */
+export function isTransientError(error) {
+  return TRANSIENT_CODES.includes(error.code);
+}

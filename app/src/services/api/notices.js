@@ -1,0 +1,7 @@
+/** Requests about notices from the moderators. */
+export function createNoticesApi(http) {
+  return {
+    getNotices: async () => (await http.get("/me/notices")).notices,
+    markNoticeRead: (noticeId) => http.delete(`/me/notices/${noticeId}`),
+  };
+}

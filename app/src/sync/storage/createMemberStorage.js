@@ -1,0 +1,94 @@
+import {
+  createKeyedMutex,
+  createTimer,
+  ignoreError,
+} from "../../utils/data/tasks.js";
+
+const KEY_PREFIX = "member.";
+const WRITE_DELAY_MS = 250;
+
+function parseEntry([key, json]) {
+  try {
+    return [[key.slice(KEY_PREFIX.length), JSON.parse(json)]];
+  } catch {
+    // One corrupt entry must not make the other entries unreadable.
+    return [];
+  }
+}
+
+/** Returns the `[id, value]` pairs of the `storedValues` whose key is `prefix` + id. */
+export function selectStoredEntries(storedValues, prefix) {
+  return Object.entries(storedValues)
+    .filter(([key]) => key.startsWith(prefix))
+    .map(([key, value]) => [key.slice(prefix.length), value]);
+}
+
+/**
+ * JSON storage for everything that sign-out erases. Operations run in series,
+ * and writes between `erase` and the next `open` are dropped.
+ */
+export function createMemberStorage(storage) {
+  const runExclusive = createKeyedMutex();
+  const runOperation = (operation) => runExclusive(KEY_PREFIX, operation);
+  const scheduledWrites = new Map();
+  const flushTimer = createTimer(flush);
+  let isOpen = false;
+
+  async function getMemberKeys() {
+    const keys = await storage.getAllKeys();
+    return keys.filter((key) => key.startsWith(KEY_PREFIX));
+  }
+
+  /** Stores `value`, or removes `key` when `value` is undefined. */
+  async function write(key, value) {
+    if (!isOpen) return;
+    await runOperation(() =>
+      value === undefined
+        ? storage.removeItem(KEY_PREFIX + key)
+        : storage.setItem(KEY_PREFIX + key, JSON.stringify(value))
+    );
+  }
+
+  /** Starts the scheduled writes and resolves when all writes have ended. */
+  async function flush() {
+    flushTimer.cancel();
+    const writes = [...scheduledWrites].map(([key, getValue]) =>
+      // A cache entry that cannot be replaced may hold removed content.
+      write(key, getValue()).catch(() => write(key, undefined))
+    );
+    scheduledWrites.clear();
+    await Promise.allSettled([...writes, runOperation(ignoreError)]);
+  }
+
+  return {
+    write,
+    flush,
+
+    open() {
+      isOpen = true;
+    },
+
+    readAll: () =>
+      runOperation(async () => {
+        const entries = await storage.multiGet(await getMemberKeys());
+        return Object.fromEntries(entries.flatMap(parseEntry));
+      }),
+
+    /** Writes the cache entry `getValue()` once for a burst of changes. */
+    scheduleWrite(key, getValue) {
+      if (!isOpen) return;
+      scheduledWrites.set(key, getValue);
+      flushTimer.schedule(WRITE_DELAY_MS);
+    },
+
+    erase() {
+      isOpen = false;
+      flushTimer.cancel();
+      scheduledWrites.clear();
+      return runOperation(async () => {
+        const keys = await getMemberKeys();
+        if (keys.length > 0) await storage.multiRemove(keys);
+      });
+    },
+  };
+}
