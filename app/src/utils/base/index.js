@@ -1,1 +1,5 @@
-export {};
+export * from "./dates.js";
+export * from "./dismissKey.js";
+export * from "./errors.js";
+export * from "./focus.js";
+export * from "./toast.js";

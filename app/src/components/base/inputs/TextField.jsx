@@ -1,0 +1,134 @@
+import { countCodePoints } from "@porchside/common";
+import { useId, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { TextInput, View } from "react-native";
+
+import {
+  createThemedStyles,
+  FONTS,
+  RADII,
+  SIZES,
+  SPACING,
+  TYPOGRAPHY,
+  useTheme,
+} from "#styles";
+
+import { Icon } from "../display/Icon.jsx";
+import { Text } from "../display/Text.jsx";
+import { FieldError } from "../feedback/FieldError.jsx";
+
+/**
+ * A labeled TextInput. `characterLimit` shows a code point counter and never
+ * truncates. `isInvalid` marks a field whose error is shown elsewhere.
+ */
+export function TextField({
+  label,
+  hint,
+  error,
+  isInvalid = Boolean(error),
+  icon,
+  trailing,
+  characterLimit,
+  onBlur,
+  style,
+  ...inputProps
+}) {
+  const { t } = useTranslation(undefined, { keyPrefix: "base" });
+  const styles = useStyles();
+  const { colors, dark } = useTheme();
+  const descriptionId = useId();
+  const [isFocused, setIsFocused] = useState(false);
+  const length = countCodePoints(inputProps.value);
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <View style={[styles.field, style]}>
+      <View style={styles.labelRow}>
+        <Text variant="secondary" weight="medium" style={styles.label}>
+          {label}
+        </Text>
+        {characterLimit > 0 && (
+          <Text
+            variant="caption"
+            color={length > characterLimit ? "danger" : "textMuted"}
+          >
+            {t("characterCount", { length, limit: characterLimit })}
+          </Text>
+        )}
+      </View>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          isInvalid && styles.invalid,
+        ]}
+      >
+        {icon && <Icon icon={icon} color="textMuted" size={20} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={isInvalid}
+          aria-describedby={error || hint ? descriptionId : undefined}
+          keyboardAppearance={dark ? "dark" : "light"}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.accent}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      <FieldError id={descriptionId} message={error} />
+      {Boolean(hint) && !error && (
+        <Text id={descriptionId} variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: 6 },
+  labelRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  label: { flex: 1 },
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.fieldOutline,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: "solid",
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.button - 2,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.md,
+    fontFamily: FONTS.regular,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.text,
+    // The surrounding box draws the focus ring.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 112,
+    lineHeight: TYPOGRAPHY.body.lineHeight,
+    textAlignVertical: "top",
+  },
+}));

@@ -1,0 +1,85 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import {
+  createThemedStyles,
+  MAX_CHROME_FONT_SCALE,
+  RADII,
+  SIZES,
+  SPACING,
+} from "#styles";
+
+import { Logo } from "../artwork/Logo.jsx";
+import { IconButton } from "../buttons/IconButton.jsx";
+import { Text } from "../display/Text.jsx";
+
+const MAX_FULL_SIZE_TITLE_LENGTH = 15;
+
+/** The rounded header. Its right padding reserves the 988 button's space. */
+export function Header({ title, subtitle, onBack, action, isTransparent }) {
+  const { t } = useTranslation(undefined, { keyPrefix: "base" });
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[!isTransparent && styles.surface, { paddingTop: insets.top }]}
+    >
+      <View style={styles.row}>
+        {onBack ? (
+          <IconButton icon={ChevronLeft} label={t("back")} onPress={onBack} />
+        ) : (
+          <View style={styles.logo}>
+            <Logo />
+          </View>
+        )}
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={subtitle ? 1 : 2}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            style={
+              title?.length > MAX_FULL_SIZE_TITLE_LENGTH && styles.longTitle
+            }
+          >
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {action}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, elevation }) => ({
+  surface: {
+    ...elevation,
+    zIndex: 1,
+    borderTopWidth: 0,
+    borderBottomLeftRadius: RADII.header,
+    borderBottomRightRadius: RADII.header,
+    backgroundColor: colors.surface,
+  },
+  row: {
+    height: SIZES.header,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 6,
+    paddingRight: SIZES.crisisButton + SPACING.lg + SPACING.xs,
+  },
+  logo: { paddingHorizontal: 10 },
+  titles: { flex: 1 },
+  longTitle: { fontSize: 17, lineHeight: 22 },
+}));

@@ -1,0 +1,46 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
+import { View } from "react-native";
+
+import { createThemedStyles } from "#styles";
+
+import { WaveBackground } from "../artwork/WaveBackground.jsx";
+import { Column } from "./Column.jsx";
+import { Header } from "./Header.jsx";
+
+/**
+ * The frame of a screen: artwork, centered column and header. The header shows
+ * a back button with `onBack` and the logo without.
+ */
+export function Screen({
+  title,
+  subtitle,
+  onBack,
+  headerAction,
+  isHeaderTransparent,
+  children,
+}) {
+  const styles = useStyles();
+  // The tab navigator draws one background behind its screens and its bar.
+  const hasBackground = useContext(BottomTabBarHeightContext) === undefined;
+  return (
+    <View style={[styles.fill, hasBackground && styles.background]}>
+      {hasBackground && <WaveBackground />}
+      <Column style={styles.fill}>
+        <Header
+          title={title}
+          subtitle={subtitle}
+          onBack={onBack}
+          action={headerAction}
+          isTransparent={isHeaderTransparent}
+        />
+        {children}
+      </Column>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  background: { backgroundColor: colors.background },
+}));

@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../buttons/Button.jsx";
+import { ErrorBanner } from "../feedback/ErrorBanner.jsx";
+import { Dialog } from "./Dialog.jsx";
+
+/** A Dialog with confirm and cancel buttons, and the `error` of a failed attempt. */
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  isDestructive,
+  isBusy,
+  error,
+  children,
+  ...dialogProps
+}) {
+  const { t } = useTranslation(undefined, { keyPrefix: "base" });
+  return (
+    <Dialog tone={isDestructive ? "danger" : "accent"} {...dialogProps}>
+      {children}
+      <ErrorBanner error={error} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? "danger" : "gradient"}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+      <Button
+        label={cancelLabel ?? t("cancel")}
+        variant="outline"
+        onPress={dialogProps.onClose}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,84 @@
+import { useContext } from "react";
+import { ScrollView, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createThemedStyles, RADII, SPACING } from "#styles";
+
+import { IconTile } from "../display/IconTile.jsx";
+import { Text } from "../display/Text.jsx";
+import { Overlay } from "./Overlay.jsx";
+import { OverlayProgressContext } from "./OverlayFrame.jsx";
+import { Scrim } from "./Scrim.jsx";
+
+function DialogPanel({ icon, tone, title, message, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const progress = useContext(OverlayProgressContext);
+  const zoomStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ scale: 0.94 + 0.06 * progress.get() }],
+  }));
+  return (
+    <Animated.View
+      style={[
+        styles.panel,
+        { marginBottom: insets.bottom + SPACING.xl },
+        zoomStyle,
+      ]}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.summary}>
+          {icon && (
+            <View style={styles.icon}>
+              <IconTile icon={icon} tone={tone} size={56} isRound />
+            </View>
+          )}
+          <Text role="heading" aria-level={2} variant="title" align="center">
+            {title}
+          </Text>
+          {Boolean(message) && (
+            <Text color="textMuted" align="center">
+              {message}
+            </Text>
+          )}
+        </View>
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/** The centered dialog: `icon` in `tone`, `title`, `message`, then `children`. */
+export function Dialog({ isOpen, onClose, ...panelProps }) {
+  return (
+    <Overlay
+      isOpen={isOpen}
+      label={panelProps.title}
+      onClose={onClose}
+      isAnimated
+    >
+      <Scrim onPress={onClose} justifyContent="center">
+        <DialogPanel {...panelProps} />
+      </Scrim>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, elevation }) => ({
+  panel: {
+    ...elevation,
+    width: "90%",
+    maxWidth: 400,
+    flexShrink: 1,
+    borderRadius: RADII.dialog,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: SPACING.md, padding: SPACING.xl },
+  summary: { gap: SPACING.sm, marginBottom: SPACING.xs },
+  icon: { alignSelf: "center", marginBottom: SPACING.sm },
+}));

@@ -1,0 +1,11 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+
+import { FONTS } from "./tokens.js";
+
+export const FONT_ASSETS = {
+  [FONTS.regular]: Inter_400Regular,
+  [FONTS.medium]: Inter_500Medium,
+  [FONTS.semibold]: Inter_600SemiBold,
+};

@@ -1,0 +1,24 @@
+import { AccessibilityInfo, Platform } from "react-native";
+
+// iOS and Android do not expose the screen reader's cursor, so the control that
+// was pressed last represents it.
+let lastPressedElement = null;
+
+/** Records the host element of a pressed control for getFocusedElement. */
+export function recordPressedElement(element) {
+  lastPressedElement = element;
+}
+
+/** Returns the host element that has keyboard or screen reader focus. */
+export function getFocusedElement() {
+  return Platform.OS === "web" ? document.activeElement : lastPressedElement;
+}
+
+/** Moves keyboard or screen reader focus into the host `element`. */
+export function focusElement(element) {
+  if (Platform.OS !== "web") {
+    AccessibilityInfo.sendAccessibilityEvent(element, "focus");
+  } else if (!element.contains(document.activeElement)) {
+    element.focus({ preventScroll: true });
+  }
+}
