@@ -1,1 +1,3 @@
-export {};
+export * from "./useContactLink.js";
+export * from "./useCrisisSheet.js";
+export * from "./usePreferredTheme.js";

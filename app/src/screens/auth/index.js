@@ -1,1 +1,5 @@
-export {};
+export * from "./AgreementScreen.jsx";
+export * from "./BlockedScreen.jsx";
+export * from "./CodeEntryScreen.jsx";
+export * from "./SignInScreen.jsx";
+export * from "./WelcomeScreen.jsx";

@@ -1,1 +1,3 @@
-export {};
+export * from "./MessagesScreen.jsx";
+export * from "./NewMessageScreen.jsx";
+export * from "./RoomsScreen.jsx";

@@ -1,1 +1,2 @@
-export {};
+export * from "./ReportContextScreen.jsx";
+export * from "./ReportsScreen.jsx";

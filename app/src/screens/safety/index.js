@@ -1,1 +1,2 @@
-export {};
+export * from "./BlockedMembersScreen.jsx";
+export * from "./ReportConversationScreen.jsx";

@@ -1,1 +1,2 @@
-export {};
+export * from "./AppLockGate.jsx";
+export * from "./NotificationBridge.jsx";

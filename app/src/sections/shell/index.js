@@ -1,1 +1,3 @@
-export {};
+export * from "./CrashBoundary.jsx";
+export * from "./CrisisAccess.jsx";
+export * from "./LoadingScreen.jsx";

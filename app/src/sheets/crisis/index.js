@@ -1,1 +1,3 @@
-export {};
+export * from "./ContactFallback.jsx";
+export * from "./CrisisActions.jsx";
+export * from "./CrisisSheet.jsx";

@@ -5,14 +5,22 @@ import { formatDuration } from "./dates.js";
 
 const t = i18n.getFixedT(null, null, "base.errors");
 
+// These errors can arise outside the server, with a technical message.
+const TRANSPORT_ERROR_CODES = ["timeout", "unreachable", "service_unavailable"];
+
 /** Returns the text to show a member for an ApiError or any other error. */
 export function getErrorMessage(error) {
   const { code, message, retry_after_ms: retryAfterMs } = error;
-  if (code === "timeout" || code === "unreachable") return t(code);
+  if (TRANSPORT_ERROR_CODES.includes(code)) return t(code);
   if (retryAfterMs) {
     return t("rateLimited", { duration: formatDuration(retryAfterMs) });
   }
   // The message of invalid_request is written for programmers.
   const hasMemberMessage = code in ERROR_STATUSES && code !== "invalid_request";
   return hasMemberMessage ? message : t("unexpected");
+}
+
+/** Returns true when the error `code` means that the person may not join. */
+export function isRefusalCode(code) {
+  return code === "under_18" || code === "outside_us";
 }

@@ -1,3 +1,4 @@
+export * from "./contactUrl.js";
 export * from "./dates.js";
 export * from "./dismissKey.js";
 export * from "./errors.js";

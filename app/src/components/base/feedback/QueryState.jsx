@@ -1,3 +1,5 @@
+import { onlineManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
 import { StyleSheet } from "react-native";
 
 import { SPACING } from "#styles";
@@ -18,10 +20,13 @@ export function QueryState({
   isEmpty = query.data?.length === 0,
   children,
 }) {
+  const isOnline = useSyncExternalStore(onlineManager.subscribe, () =>
+    onlineManager.isOnline()
+  );
   if (query.data !== undefined) {
     return isEmpty && empty ? empty : children(query.data);
   }
-  if (query.isPaused) return <OfflineState />;
+  if (!isOnline) return <OfflineState />;
   if (query.error)
     return <ErrorState error={query.error} onRetry={query.refetch} />;
   return skeleton ?? <SkeletonList style={styles.skeleton} />;

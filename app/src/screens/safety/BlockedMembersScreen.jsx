@@ -1,0 +1,11 @@
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "#components";
+
+/** The BlockedMembers route. */
+export function BlockedMembersScreen({ navigation }) {
+  const { t } = useTranslation(undefined, {
+    keyPrefix: "safety.blockedMembers",
+  });
+  return <Screen title={t("title")} onBack={navigation.goBack} />;
+}

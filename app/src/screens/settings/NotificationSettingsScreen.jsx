@@ -1,0 +1,11 @@
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "#components";
+
+/** The NotificationSettings route. */
+export function NotificationSettingsScreen({ navigation }) {
+  const { t } = useTranslation(undefined, {
+    keyPrefix: "settings.notificationSettings",
+  });
+  return <Screen title={t("title")} onBack={navigation.goBack} />;
+}

@@ -1,0 +1,4 @@
+/** Mounted beside the member stack to show moderator notices. */
+export function NoticeHost() {
+  return null;
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { Logo, WaveBackground } from "#components";
+import { SPACING, useTheme } from "#styles";
+
+/** Shown while the stored session is read. */
+export function LoadingScreen() {
+  const { t } = useTranslation(undefined, { keyPrefix: "shell" });
+  const { colors } = useTheme();
+  return (
+    <View style={styles.screen}>
+      <WaveBackground />
+      <Logo size={88} />
+      <ActivityIndicator aria-label={t("loading")} color={colors.accent} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.xl,
+  },
+});
