@@ -83,7 +83,7 @@ export const HIGH_CONTRAST_COLORS = {
 
 /** Colors of the logo and illustrations, which are equal in every theme. */
 export const ARTWORK_COLORS = {
-  logoGradient: ["#8b6cf6", "#4a2bcf"],
+  logoGradient: LIGHT_COLORS.accentGradient,
   white: "#ffffff",
   amber: "#ffb347",
   glow: "#ffd58a",
