@@ -51,14 +51,6 @@ export async function createBrowserServices() {
     ...systemFakes,
     appState,
     tokenStore,
-    storage: {
-      ...services.storage,
-      // Both use localStorage here; on a phone, storage cannot see the token.
-      getAllKeys: async () =>
-        (await services.storage.getAllKeys()).filter(
-          (key) => key !== TOKEN_KEY
-        ),
-    },
     links: { ...services.links, openSystemSettings },
     locale: { ...services.locale, getRegionCode: () => controls.regionCode },
     photos: createPhotos(fileStore),

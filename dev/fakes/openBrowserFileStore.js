@@ -35,6 +35,8 @@ export async function openBrowserFileStore() {
 
   return {
     getTemporaryFileSize: async (uri) => (await readBlob(uri)).size,
+    readTemporaryFile: async (uri) =>
+      new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
     deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     async saveFile(temporaryUri, fileName) {
       const blob = await readBlob(temporaryUri);

@@ -4,6 +4,7 @@ import { createPhotos } from "./createPhotos.js";
 import { createPortableServices } from "./createPortableServices.js";
 import { createPushGateway } from "./createPushGateway.js";
 import { notifications } from "./notifications.js";
+import { registerNotificationTask } from "./notificationTask.js";
 import { photoFileStore } from "./photoFileStore.js";
 import { sharing } from "./sharing.js";
 import { deleteTemporaryFiles } from "./temporaryFiles.js";
@@ -12,6 +13,7 @@ import { tokenStore } from "./tokenStore.js";
 /** Everything outside the app that `<App>` uses on a phone. Call it once. */
 export function createDeviceServices() {
   deleteTemporaryFiles();
+  registerNotificationTask();
   return {
     ...createPortableServices(API_URL),
     biometrics,

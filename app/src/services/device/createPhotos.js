@@ -4,6 +4,7 @@ import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import uuid from "react-native-uuid";
 
+import { isTruncatedJpeg } from "../../utils/device/index.js";
 import {
   calculateUploadSize,
   ENCODINGS_BY_MIME_TYPE,
@@ -65,6 +66,10 @@ export function createPhotos(fileStore) {
     let image;
     try {
       validatePickedPhoto(asset);
+      // Decoders accept a truncated JPEG and fill the missing rows with one color.
+      if (isTruncatedJpeg(await fileStore.readTemporaryFile(asset.uri))) {
+        throw new PhotoError("unreadable_photo", "JPEG has no EOI marker");
+      }
       image = await renderResizedImage(asset.uri);
       return await saveImage(image, ENCODINGS_BY_MIME_TYPE[asset.mimeType]);
     } finally {

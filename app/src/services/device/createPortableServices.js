@@ -8,14 +8,14 @@ import { AppState } from "react-native";
 import { io } from "socket.io-client";
 
 function createNetwork(apiUrl) {
-  // NetInfo's default reachabilityUrl belongs to a third party.
+  // The default reachabilityUrl is a third party's. Polling ours would report a
+  // server outage as offline, so the link state alone decides, and the socket
+  // reports whether the server answers.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.ok,
+    reachabilityShouldRun: () => false,
   });
   return {
-    // Only the link state means offline, because the probe also fails during a
-    // server outage. A probe that recovers calls the listener again.
     subscribe: (listener) =>
       NetInfo.addEventListener(({ isConnected }) =>
         listener(isConnected !== false)

@@ -3,12 +3,15 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import copy from "../../locales/en/device.json";
+import { createKeyedMutex } from "../../utils/data/tasks.js";
 import { createMarkerFile } from "./createMarkerFile.js";
 
 const CHANNEL_ID = "messages";
+// Sign-out erases the storage keys that start with "member.".
+const STORAGE_KEY_PREFIX = "member.notified.";
 
 const promptMarker = createMarkerFile("has-requested-notifications");
-let presentationQueue = Promise.resolve();
+const runExclusive = createKeyedMutex();
 
 // Without a handler, the system drops notifications while the app is in front.
 Notifications.setNotificationHandler({
@@ -40,7 +43,7 @@ async function getPermission() {
 
 async function presentIfNew({ title, body, data }) {
   if ((await getPermission()) !== "granted") return;
-  const storageKey = `notified:${data.conversation_id}`;
+  const storageKey = STORAGE_KEY_PREFIX + data.conversation_id;
   const shownSequenceNumber = Number(await AsyncStorage.getItem(storageKey));
   if (data.sequence_number <= shownSequenceNumber) return;
 
@@ -67,14 +70,8 @@ export const notifications = {
   },
 
   /** Shows a message once, whether the socket or the background task is first. */
-  showNotification(notification) {
-    const presentNotification = () => presentIfNew(notification);
-    presentationQueue = presentationQueue.then(
-      presentNotification,
-      presentNotification
-    );
-    return presentationQueue;
-  },
+  showNotification: (notification) =>
+    runExclusive(CHANNEL_ID, () => presentIfNew(notification)),
 
   /** Also delivers, once, the tap that started the app. */
   onOpen(handler) {
@@ -90,7 +87,9 @@ export const notifications = {
   },
 
   dismissNotifications: (conversationId) =>
-    conversationId
-      ? Notifications.dismissNotificationAsync(conversationId)
-      : Notifications.dismissAllNotificationsAsync(),
+    runExclusive(CHANNEL_ID, () =>
+      conversationId
+        ? Notifications.dismissNotificationAsync(conversationId)
+        : Notifications.dismissAllNotificationsAsync()
+    ),
 };

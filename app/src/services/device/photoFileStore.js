@@ -12,6 +12,7 @@ const getPhotoFile = (fileName) => new File(getPhotoDirectory(), fileName);
  */
 export const photoFileStore = {
   getTemporaryFileSize: async (uri) => new File(uri).size,
+  readTemporaryFile: (uri) => new File(uri).bytes(),
   deleteTemporaryFile: async (uri) => deleteIfExists(new File(uri)),
 
   async saveFile(temporaryUri, fileName) {

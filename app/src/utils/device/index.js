@@ -1,1 +1,1 @@
-export {};
+export { isTruncatedJpeg } from "./isTruncatedJpeg.js";

@@ -1,0 +1,26 @@
+import expoPreset from "jest-expo/jest-preset.js";
+
+// lucide-react-native ships untranspiled .mjs files.
+const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+const transformIgnorePatterns = [
+  packagePattern.replace("(?!(", "(?!(lucide-react-native|"),
+  ...otherPatterns,
+];
+
+export default {
+  // With a cold cache, the first render also transforms lazily required modules.
+  testTimeout: 60_000,
+  projects: ["ios", "android"].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/native/**/*.test.{js,jsx}"],
+    resolver: "react-native-worklets/jest/resolver",
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "<rootDir>/test/native/support/mockNativeModules.js",
+      "<rootDir>/test/native/support/installPhoneGlobals.js",
+    ],
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns,
+    clearMocks: true,
+  })),
+};

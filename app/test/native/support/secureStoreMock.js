@@ -1,0 +1,11 @@
+export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
+
+export const keychain = new Map();
+
+export const getItemAsync = jest.fn(async (key) => keychain.get(key) ?? null);
+export const setItemAsync = jest.fn(async (key, value) => {
+  keychain.set(key, value);
+});
+export const deleteItemAsync = jest.fn(async (key) => {
+  keychain.delete(key);
+});
