@@ -21,6 +21,8 @@ import {
 } from "#screens";
 import { useTheme } from "#styles";
 
+import { TabScene } from "./TabScene.jsx";
+
 const Tabs = createBottomTabNavigator();
 
 /** The tabs of a signed-in member. Only moderators have Reports. */
@@ -51,6 +53,7 @@ export function MemberTabs() {
       <WaveBackground />
       <Tabs.Navigator
         tabBar={(props) => <TabBar {...props} />}
+        screenLayout={(props) => <TabScene {...props} />}
         screenOptions={{
           headerShown: false,
           sceneStyle: { backgroundColor: colors.transparent },
