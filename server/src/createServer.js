@@ -1,0 +1,47 @@
+import { once } from "node:events";
+import { createServer as createHttpServer } from "node:http";
+import { format as formatUrl } from "node:url";
+
+import express from "express";
+
+import { createContext } from "./createContext.js";
+import { createSocketServer } from "./gateways/socketServer.js";
+import { startJobWorkers } from "./jobs/index.js";
+import { mountRoutes } from "./routes/index.js";
+import { mountSocketHandlers } from "./sockets/index.js";
+
+/**
+ * Composes the HTTP API, the socket server and the job workers.
+ * `dependencies` is `{config, pool, logger, mailer, createPushGateway, clock}`.
+ * The caller migrates the database first and ends `pool` after `close()`.
+ */
+export async function createServer(dependencies) {
+  const { config, pool, logger } = dependencies;
+  const app = express();
+  const httpServer = createHttpServer(app);
+  const io = createSocketServer(httpServer, pool, logger);
+  const context = await createContext(dependencies, io);
+  mountRoutes(app, context);
+  const stopSessionChecks = mountSocketHandlers(io, context);
+  await startJobWorkers(context);
+
+  return {
+    context,
+    async listen() {
+      // The backlog admits every client reconnecting at once after a restart.
+      httpServer.listen({
+        port: config.port,
+        host: config.host,
+        backlog: 8192,
+      });
+      await once(httpServer, "listening");
+      const { address, port } = httpServer.address();
+      return formatUrl({ protocol: "http", hostname: address, port });
+    },
+    async close() {
+      stopSessionChecks();
+      await io.close();
+      await context.jobQueue.stop();
+    },
+  };
+}

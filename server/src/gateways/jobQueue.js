@@ -1,0 +1,59 @@
+import PgBoss from "pg-boss";
+
+export const JOB_NAMES = {
+  dispatchPushes: "dispatch-pushes",
+  alertModerator: "alert-moderator",
+  runMaintenance: "run-maintenance",
+};
+
+const QUEUE_OPTIONS = {
+  // At most one waiting job per key.
+  policy: "short",
+  retryLimit: 10,
+  retryDelay: 5,
+  retryBackoff: true,
+  expireInSeconds: 600,
+};
+
+function createExecutor(database) {
+  return { executeSql: (text, values) => database.query(text, values) };
+}
+
+/** Starts pg-boss. A job carries one id and no content. */
+export async function createJobQueue(pool, logger) {
+  const boss = new PgBoss({
+    db: createExecutor(pool),
+    archiveCompletedAfterSeconds: 600,
+    deleteAfterHours: 1,
+  });
+  boss.on("error", (error) => logger.error({ err: error }, "job queue failed"));
+  await boss.start();
+  for (const name of Object.values(JOB_NAMES)) {
+    await boss.createQueue(name, QUEUE_OPTIONS);
+  }
+
+  return {
+    /** With a transaction as `database`, the job commits or rolls back with it. */
+    enqueueJob(database, name, id) {
+      return boss.send(
+        name,
+        { id },
+        { singletonKey: id, db: createExecutor(database) }
+      );
+    },
+    scheduleJob(name, cronExpression) {
+      return boss.schedule(name, cronExpression, {});
+    },
+    startWorker(name, options, handleJob) {
+      return boss.work(name, options, async (jobs) => {
+        try {
+          for (const job of jobs) await handleJob(job.data.id);
+        } catch (error) {
+          logger.error({ err: error, job: name }, "job failed");
+          throw new Error(`job ${name} failed; see the server log`);
+        }
+      });
+    },
+    stop: () => boss.stop({ timeout: 10_000 }),
+  };
+}

@@ -1,0 +1,33 @@
+import { createAdapter } from "@socket.io/postgres-adapter";
+import { Server } from "socket.io";
+
+const MAX_FRAME_BYTES = 64 * 1024;
+const HANDSHAKE_TIMEOUT_MS = 30_000;
+
+// The adapter replaces a terminated LISTEN client without releasing its pool slot.
+function createAdapterPool(pool) {
+  return {
+    query: (text, values) => pool.query(text, values),
+    async connect() {
+      const client = await pool.connect();
+      return client.once("end", () => client.release(true));
+    },
+  };
+}
+
+/** Attaches Socket.IO to `httpServer`, linked to other processes through PostgreSQL. */
+export function createSocketServer(httpServer, pool, logger) {
+  const io = new Server(httpServer, {
+    transports: ["websocket"],
+    serveClient: false,
+    maxHttpBufferSize: MAX_FRAME_BYTES,
+    connectTimeout: HANDSHAKE_TIMEOUT_MS,
+    adapter: createAdapter(createAdapterPool(pool), {
+      errorHandler: (error) => logger.warn(error, "broadcast failed"),
+    }),
+  });
+  // Write all frames of one flush with a single system call.
+  io.engine.on("flush", (connection) => connection.request.socket.cork());
+  io.engine.on("drain", (connection) => connection.request.socket.uncork());
+  return io;
+}

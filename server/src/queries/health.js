@@ -1,0 +1,5 @@
+import { queryRow } from "../gateways/database.js";
+
+export function pingDatabase(database) {
+  return queryRow(database, "SELECT 1");
+}
