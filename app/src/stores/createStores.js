@@ -15,6 +15,7 @@ export function createStores() {
       isAppLockEnabled: false,
     })),
     device: createStore(() => ({
+      platform: null,
       installationId: null,
       isOnline: true,
       isForeground: true,
@@ -27,17 +28,19 @@ export function createStores() {
     })),
     sendQueue: createStore(() => ({
       entries: [],
-      isPaused: false,
       isRateLimited: false,
     })),
+    // Both are keyed by conversation id; readCursors holds only unsent cursors.
     drafts: createStore(() => ({})),
+    readCursors: createStore(() => ({})),
   };
 }
 
 /** Resets everything in `stores` that belongs to a member, apart from the session. */
 export function resetMemberStores(stores) {
-  const { connection, messages, sendQueue, drafts, preferences } = stores;
-  for (const store of [connection, messages, sendQueue, drafts]) {
+  const { connection, messages, sendQueue, drafts, readCursors, preferences } =
+    stores;
+  for (const store of [connection, messages, sendQueue, drafts, readCursors]) {
     store.setState(store.getInitialState(), true);
   }
   preferences.setState(

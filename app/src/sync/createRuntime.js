@@ -3,7 +3,21 @@ import { createStores } from "../stores/createStores.js";
 import { combineCleanups } from "../utils/data/tasks.js";
 import { createConnection } from "./connection/createConnection.js";
 import { watchDevice } from "./connection/watchDevice.js";
+import { createLists } from "./conversations/createLists.js";
+import { createReadCursors } from "./conversations/createReadCursors.js";
+import { createBlocks } from "./createBlocks.js";
 import { createQueryClient } from "./createQueryClient.js";
+import { createSynchronizer } from "./createSynchronizer.js";
+import { handleServerEvents } from "./handleServerEvents.js";
+import { createChangeLog } from "./messages/createChangeLog.js";
+import { createHistory } from "./messages/createHistory.js";
+import { createMessageActions } from "./messages/createMessageActions.js";
+import { createQuotes } from "./messages/createQuotes.js";
+import { createReceiver } from "./messages/createReceiver.js";
+import { createWindowCache } from "./messages/createWindowCache.js";
+import { createDrafts } from "./sending/createDrafts.js";
+import { createSendQueue } from "./sending/createSendQueue.js";
+import { deleteUnusedPhotos } from "./sending/deleteUnusedPhotos.js";
 import { createSession } from "./session/createSession.js";
 import { watchSuspension } from "./session/watchSuspension.js";
 import { createMemberStorage } from "./storage/createMemberStorage.js";
@@ -33,12 +47,34 @@ export function createRuntime(services) {
   context.connection = createConnection(context);
   const { subscribeToEvent } = context.connection;
   context.pushGateway = services.createPushGateway({ api, subscribeToEvent });
+  context.changeLog = createChangeLog(context);
+  context.windowCache = createWindowCache(context);
+  context.quotes = createQuotes(context);
+  context.lists = createLists(context);
+  context.readCursors = createReadCursors(context);
+  context.sendQueue = createSendQueue(context, (message) =>
+    context.receiver.receiveMessage(message)
+  );
+  context.drafts = createDrafts(context);
+  context.receiver = createReceiver(context);
+  context.history = createHistory(context);
+  context.synchronizer = createSynchronizer(context);
+  context.blocks = createBlocks(context);
 
   function startMemberSync(storedValues) {
+    context.windowCache.restore(storedValues);
+    context.drafts.restore(storedValues);
     stopMemberTasks = combineCleanups([
       persistQueries(context, storedValues),
+      context.readCursors.start(storedValues),
+      context.sendQueue.start(storedValues),
+      deleteUnusedPhotos(context),
       watchSuspension(context),
+      handleServerEvents(context),
+      context.synchronizer.start(),
       context.connection.start(),
+      context.lists.cancelRefresh,
+      context.changeLog.clear,
     ]);
   }
 
@@ -56,9 +92,24 @@ export function createRuntime(services) {
     pushGateway: context.pushGateway,
     session: context.session,
     setPreference: context.preferences.setPreference,
+    synchronize: context.synchronizer.synchronize,
+    sendQueue: context.sendQueue,
+    drafts: context.drafts,
+    blocks: context.blocks,
+    conversations: {
+      openConversation: context.synchronizer.openConversation,
+      findConversation: context.lists.findConversation,
+      markRead: context.readCursors.markRead,
+    },
+    messages: {
+      ...context.history,
+      ...createMessageActions(context),
+      loadQuote: context.quotes.loadQuote,
+    },
 
-    /** Resolves when the stored session is restored. Needs no network. */
-    async start() {
+    /** Restores the stored session without the network. `platform` is that of the push token. */
+    async start(platform) {
+      stores.device.setState({ platform });
       const controller = new AbortController();
       stopDeviceTasks = combineCleanups([
         watchDevice(context),
@@ -72,7 +123,7 @@ export function createRuntime(services) {
     async stop() {
       stopDeviceTasks?.();
       stopMemberSync();
-      const pendingWrites = memberStorage.flush();
+      const pendingWrites = memberStorage.close();
       stores.session.setState(stores.session.getInitialState());
       queryClient.clear();
       await pendingWrites;

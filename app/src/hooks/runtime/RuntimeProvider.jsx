@@ -4,6 +4,7 @@ import {
   QueryClientProvider,
 } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { Platform } from "react-native";
 
 import { RuntimeContext } from "./useRuntime.js";
 
@@ -18,7 +19,7 @@ export function RuntimeProvider({ runtime, children }) {
     focusManager.setEventListener((setFocused) =>
       device.subscribe(({ isForeground }) => setFocused(isForeground))
     );
-    runtime.start();
+    runtime.start(Platform.OS);
     return () => {
       runtime.stop();
     };

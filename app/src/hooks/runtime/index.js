@@ -1,7 +1,13 @@
 export { queryKeys } from "../../services/api/queryKeys.js";
 export { RuntimeProvider } from "./RuntimeProvider.jsx";
 export * from "./useConnection.js";
+export * from "./useConversations.js";
+export * from "./useDraft.js";
+export * from "./useMessageWindow.js";
+export * from "./useOpenConversation.js";
 export * from "./usePhotoSource.js";
 export * from "./usePreference.js";
+export * from "./useQuote.js";
 export { useApi, useRuntime, useServices } from "./useRuntime.js";
+export * from "./useSendQueue.js";
 export * from "./useSession.js";

@@ -21,3 +21,9 @@ export class ApiError extends Error {
 export function isTransientError(error) {
   return TRANSIENT_CODES.includes(error.code);
 }
+
+/** Rejection handler that resolves `not_found` with null and rethrows any other `error`. */
+export function convertNotFoundToNull(error) {
+  if (error.code === "not_found") return null;
+  throw error;
+}

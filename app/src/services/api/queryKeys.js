@@ -17,7 +17,8 @@ export const queryKeys = {
     conversationId,
     before,
   ],
-  quote: (messageId) => ["quote", messageId],
+  quotes: ["quotes"],
+  quote: (messageId) => ["quotes", messageId],
 
   members: ["members"],
   member: (memberId) => ["members", "profile", memberId],

@@ -16,6 +16,7 @@ export function createConnection({ services, stores, session }) {
   const retryTimer = createTimer(updateSocket);
   let socket = null;
   let retryCount = 0;
+  let isFirstAttempt = false;
 
   const setStatus = (status) => stores.connection.setState({ status });
 
@@ -24,6 +25,7 @@ export function createConnection({ services, stores, session }) {
       session.expire();
       return;
     }
+    isFirstAttempt = false;
     setStatus("reconnecting");
     // Socket.IO retries by itself, except after a refusal or a server-side disconnect.
     if (socket.active) return;
@@ -36,6 +38,7 @@ export function createConnection({ services, stores, session }) {
   }
 
   function openSocket(token) {
+    isFirstAttempt = true;
     socket = services.createSocket(services.apiUrl, {
       auth: { token },
       transports: ["websocket"],
@@ -65,7 +68,7 @@ export function createConnection({ services, stores, session }) {
   function updateSocket() {
     const token = selectSocketToken(stores.session.getState());
     const { isOnline } = stores.device.getState();
-    if (isOnline && socket?.connected) return;
+    if (isOnline && socket && (socket.connected || isFirstAttempt)) return;
     closeSocket();
     if (!isOnline) setStatus("reconnecting");
     else if (token) openSocket(token);
@@ -77,6 +80,7 @@ export function createConnection({ services, stores, session }) {
         subscribeToValue(stores.session, selectSocketToken, updateSocket),
         stores.device.subscribe(updateSocket),
         closeSocket,
+        () => setStatus("connecting"),
       ]),
 
     isConnected: () => stores.connection.getState().status === "connected",

@@ -25,7 +25,7 @@ export function selectStoredEntries(storedValues, prefix) {
 
 /**
  * JSON storage for everything that sign-out erases. Operations run in series,
- * and writes between `erase` and the next `open` are dropped.
+ * and writes after `erase` or `close` are dropped until the next `open`.
  */
 export function createMemberStorage(storage) {
   const runExclusive = createKeyedMutex();
@@ -66,6 +66,12 @@ export function createMemberStorage(storage) {
 
     open() {
       isOpen = true;
+    },
+
+    close() {
+      const pendingWrites = flush();
+      isOpen = false;
+      return pendingWrites;
     },
 
     readAll: () =>

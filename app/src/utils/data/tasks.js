@@ -47,9 +47,24 @@ export function createTimer(callback) {
         callback();
       }, delayMs);
     },
+    isPending: () => timeoutId !== null,
     cancel() {
       clearTimeout(timeoutId);
       timeoutId = null;
     },
+  };
+}
+
+/** Returns a timer that runs `callback` without delay, but at most once per `intervalMs`. */
+export function createThrottle(callback, intervalMs) {
+  let lastCallMs = -Infinity;
+  const timer = createTimer(() => {
+    lastCallMs = Date.now();
+    callback();
+  });
+  return {
+    schedule: () =>
+      timer.schedule(Date.now() - lastCallMs < intervalMs ? intervalMs : 0),
+    cancel: timer.cancel,
   };
 }
