@@ -1,1 +1,1 @@
-export {};
+export { hasCrisisPhrase } from "./crisisDetection.js";
