@@ -1,1 +1,2 @@
-export {};
+export * from "./MessagePhoto.jsx";
+export * from "./PhotoViewer.jsx";
