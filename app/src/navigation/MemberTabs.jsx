@@ -10,6 +10,7 @@ import { TabBar, WaveBackground } from "#components";
 import {
   useCurrentUser,
   useOpenReportCount,
+  useResources,
   useUnreadThreadCount,
 } from "#hooks";
 import {
@@ -32,6 +33,8 @@ export function MemberTabs() {
   const isModerator = useCurrentUser().role === "moderator";
   const unreadThreadCount = useUnreadThreadCount();
   const openReportCount = useOpenReportCount();
+  // Stores the list for offline use before the Resources tab is first opened.
+  useResources();
 
   const renderTab = (name, component, icon, count) => (
     <Tabs.Screen

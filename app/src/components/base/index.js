@@ -7,6 +7,7 @@ export * from "./buttons/IconButton.jsx";
 export * from "./buttons/Touchable.jsx";
 export * from "./display/Avatar.jsx";
 export * from "./display/CountBadge.jsx";
+export * from "./display/ExpectationList.jsx";
 export * from "./display/Icon.jsx";
 export * from "./display/IconTile.jsx";
 export * from "./display/SectionTitle.jsx";

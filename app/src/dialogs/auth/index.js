@@ -1,1 +1,2 @@
-export {};
+export * from "./ConfirmAnswersDialog.jsx";
+export * from "./LeaveSignUpDialog.jsx";

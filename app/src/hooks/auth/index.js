@@ -1,1 +1,5 @@
-export {};
+export * from "./useAcceptAgreement.js";
+export * from "./useAgreementForm.js";
+export * from "./useCountdown.js";
+export * from "./useRequestCode.js";
+export * from "./useVerifyCode.js";

@@ -1,9 +1,22 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "#components";
+import { LeaveSignUpDialog } from "#dialogs";
+import { AgreementForm } from "#sections";
 
-/** The Agreement route. */
+/** Age & Agreement. Going back signs out. */
 export function AgreementScreen() {
   const { t } = useTranslation(undefined, { keyPrefix: "auth.agreement" });
-  return <Screen title={t("title")} />;
+  const [isLeaving, setIsLeaving] = useState(false);
+  const confirmSignOut = () => setIsLeaving(true);
+  return (
+    <Screen title={t("title")} onBack={confirmSignOut}>
+      <AgreementForm onSignOut={confirmSignOut} />
+      <LeaveSignUpDialog
+        isOpen={isLeaving}
+        onClose={() => setIsLeaving(false)}
+      />
+    </Screen>
+  );
 }

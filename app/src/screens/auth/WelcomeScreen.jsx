@@ -1,9 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "#components";
+import { WelcomeIntroduction } from "#sections";
 
-/** The Welcome route. */
-export function WelcomeScreen() {
-  const { t } = useTranslation(undefined, { keyPrefix: "auth.welcome" });
-  return <Screen title={t("title")} />;
+/** The first screen of a signed-out device. */
+export function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation(undefined, { keyPrefix: "shell" });
+  return (
+    <Screen title={t("appName")} isHeaderTransparent>
+      <WelcomeIntroduction onStart={() => navigation.navigate("SignIn")} />
+    </Screen>
+  );
 }

@@ -1,9 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "#components";
+import { ResourceList } from "#sections";
 
-/** The Resources route. */
+/** The Resources tab. */
 export function ResourcesScreen() {
-  const { t } = useTranslation(undefined, { keyPrefix: "resources.resources" });
-  return <Screen title={t("title")} />;
+  const { t } = useTranslation(undefined, { keyPrefix: "resources" });
+  return (
+    <Screen title={t("title")}>
+      <ResourceList />
+    </Screen>
+  );
 }

@@ -8,7 +8,7 @@ import { useContactLink } from "#hooks";
 
 import { ContactFallback } from "./ContactFallback.jsx";
 
-const LIFELINE_NUMBER = "988";
+export const LIFELINE_NUMBER = "988";
 const EMERGENCY_NUMBER = "911";
 
 /** Call 988, Text 988 and Call 911. The parent sets the gap between them. */

@@ -23,6 +23,7 @@ import { FieldError } from "../feedback/FieldError.jsx";
  */
 export function TextField({
   label,
+  isLabelProminent,
   hint,
   error,
   isInvalid = Boolean(error),
@@ -48,7 +49,11 @@ export function TextField({
   return (
     <View style={[styles.field, style]}>
       <View style={styles.labelRow}>
-        <Text variant="secondary" weight="medium" style={styles.label}>
+        <Text
+          variant={isLabelProminent ? "body" : "secondary"}
+          weight={isLabelProminent ? "semibold" : "medium"}
+          style={styles.label}
+        >
           {label}
         </Text>
         {characterLimit > 0 && (

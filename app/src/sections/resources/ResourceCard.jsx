@@ -1,0 +1,94 @@
+import { MEETING_RESOURCE_ID } from "@porchside/common";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import HeartHandshake from "lucide-react-native/icons/heart-handshake";
+import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import Phone from "lucide-react-native/icons/phone";
+import Video from "lucide-react-native/icons/video";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, Card, Icon, IconTile, ListRow } from "#components";
+import { useContactLink } from "#hooks";
+import { ContactFallback } from "#sheets";
+import { SPACING } from "#styles";
+
+const TILE_BY_KIND = {
+  phone: { icon: Phone, tone: "blue" },
+  sms: { icon: MessageSquareText, tone: "violet" },
+  link: { icon: HeartHandshake, tone: "teal" },
+  meeting: { icon: Video, tone: "green" },
+};
+const CRISIS_PHONE_TILE = { icon: Phone, tone: "pink" };
+
+/** One resource. The row opens it, and a second row texts its text number. */
+export function ResourceCard({ resource }) {
+  const { t } = useTranslation(undefined, { keyPrefix: "resources.card" });
+  const { openContact, failedContact } = useContactLink();
+  const { label, kind, value, text_keyword: keyword } = resource;
+  const contact = { kind, value, keyword };
+  const textContact = { kind: "sms", value: resource.text_number, keyword };
+  const displayKind = resource.id === MEETING_RESOURCE_ID ? "meeting" : kind;
+  const tile =
+    resource.group === "crisis" && kind === "phone"
+      ? CRISIS_PHONE_TILE
+      : TILE_BY_KIND[displayKind];
+
+  const describeAction = (actionKind, target) =>
+    t(actionKind === "sms" && keyword ? "smsKeyword" : actionKind, {
+      value: target,
+      keyword,
+    });
+  const summary = [describeAction(displayKind, value), resource.hours]
+    .filter(Boolean)
+    .join(" · ");
+  const textAction = describeAction("sms", textContact.value);
+
+  return (
+    <Card isList>
+      {value ? (
+        <ListRow
+          title={label}
+          subtitle={resource.note ? `${summary}\n${resource.note}` : summary}
+          leading={<IconTile {...tile} />}
+          trailing={
+            <Icon
+              icon={kind === "link" ? ExternalLink : ChevronRight}
+              color="textMuted"
+              size={20}
+            />
+          }
+          onPress={() => openContact(contact)}
+        />
+      ) : (
+        <ListRow
+          title={label}
+          subtitle={t("noMeeting")}
+          leading={<IconTile {...tile} />}
+        />
+      )}
+      {textContact.value && (
+        <Button
+          label={textAction}
+          aria-label={t("textName", { action: textAction, label })}
+          icon={MessageSquareText}
+          variant="text"
+          isCompact
+          onPress={() => openContact(textContact)}
+          style={styles.textButton}
+        />
+      )}
+      {failedContact && (
+        <View style={styles.fallback}>
+          <ContactFallback contact={failedContact} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Centers the icon under the tile and aligns the label with the title.
+  textButton: { justifyContent: "flex-start", gap: 27, paddingLeft: 31 },
+  fallback: { padding: SPACING.md },
+});
