@@ -1,6 +1,7 @@
 import crisisPhrases from "./crisisPhrases.json";
+import { createSpellingCorrector } from "./spelling.js";
 
-const { spellings, wordGroups, exclusions, phrases } = crisisPhrases;
+const { keywords, spellings, wordGroups, exclusions, phrases } = crisisPhrases;
 
 /** Compiles whole-word `patterns`, in which `{name}` stands for a word group. */
 function compilePatterns(patterns, flags) {
@@ -16,14 +17,21 @@ const SPELLING_RULES = Object.entries(spellings).map(([word, variants]) => [
 ]);
 const EXCLUSION_PATTERN = compilePatterns(exclusions, "g");
 const PHRASE_PATTERN = compilePatterns(phrases);
+const correctWord = createSpellingCorrector(
+  keywords,
+  new Set(JSON.stringify(crisisPhrases).match(/[a-z]+/g))
+);
 
 function normalizeClause(clause) {
   const words = clause
     .toLowerCase()
     .replace(/['’‘`]/g, "")
-    .replace(/[^a-z\d]+/g, " ")
+    .replace(/[^a-z\d*!@]+/g, " ")
     .replace(/([a-z])\1{2,}/g, "$1")
-    .trim();
+    .trim()
+    .split(" ")
+    .map(correctWord)
+    .join(" ");
   return SPELLING_RULES.reduce(
     (text, [pattern, word]) => text.replace(pattern, word),
     words
