@@ -1,0 +1,5 @@
+export { expect } from "@playwright/test";
+export { test } from "./fixtures.js";
+export { longPress } from "./gestures.js";
+export { getOpenedUrls } from "./links.js";
+export { getApiProxy, goOffline, goOnline } from "./network.js";
