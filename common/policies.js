@@ -44,6 +44,9 @@ export const COMMUNITY_EXPECTATIONS = [
   },
 ];
 
+/** How long the operator may keep a backup. The privacy page promises it. */
+export const BACKUP_RETENTION_DAYS = 7;
+
 /** Paths of the server's public pages. */
 export const PUBLIC_PAGE_PATHS = {
   privacy: "/privacy",

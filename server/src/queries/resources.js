@@ -14,3 +14,9 @@ export function upsertResource(database, resource) {
     [JSON.stringify(resource)]
   );
 }
+
+export function deleteResource(database, resourceId) {
+  return queryRows(database, "DELETE FROM resources WHERE id = $1", [
+    resourceId,
+  ]);
+}

@@ -13,6 +13,9 @@ export function normalizeWords(text) {
 
 /** Like normalizeWords, and also splits `displayName` at digits and capitals. */
 export function normalizeNameWords(displayName) {
-  const splitName = displayName.replace(/\d+|[A-Z][a-z]+/g, " $& ");
+  const splitName = displayName.replace(
+    /\d+|[A-Z][a-z]+|[A-Z]+(?![a-z])/g,
+    " $& "
+  );
   return `${normalizeWords(displayName)} / ${normalizeWords(splitName)}`;
 }
