@@ -1,1 +1,3 @@
-export {};
+export * from "./useComposer.js";
+export * from "./useCrisisPrompt.js";
+export * from "./useRateLimitToast.js";

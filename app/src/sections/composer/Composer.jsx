@@ -1,0 +1,55 @@
+import Lock from "lucide-react-native/icons/lock";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Banner } from "#components";
+import { useCurrentUser, useRateLimitToast } from "#hooks";
+import { createThemedStyles, RADII, SPACING } from "#styles";
+
+import { DraftEditor } from "./DraftEditor.jsx";
+import { SuspensionNotice } from "./SuspensionNotice.jsx";
+
+/** The bottom of a chat, safe area included: the editor, or the reason for its absence. */
+export function Composer({ conversation }) {
+  const { t } = useTranslation(undefined, { keyPrefix: "composer.readOnly" });
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const user = useCurrentUser();
+  useRateLimitToast();
+
+  function renderContent() {
+    if (conversation.is_read_only) {
+      return <Banner icon={Lock} title={t("title")} message={t("message")} />;
+    }
+    if (user?.status === "suspended") {
+      return <SuspensionNotice suspendedUntil={user.suspended_until} />;
+    }
+    return (
+      <DraftEditor
+        key={conversation.id}
+        conversationId={conversation.id}
+        name={conversation.title ?? conversation.member.display_name}
+      />
+    );
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom + SPACING.md }]}>
+      {renderContent()}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, elevation }) => ({
+  bar: {
+    ...elevation,
+    flexShrink: 1,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADII.dialog,
+    borderTopRightRadius: RADII.dialog,
+    backgroundColor: colors.surface,
+  },
+}));
