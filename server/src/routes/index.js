@@ -10,6 +10,7 @@ import { createRequestLogger } from "../middlewares/requestLog.js";
 import { accountRouter } from "./account.js";
 import { chatRouter } from "./chat.js";
 import { moderationRouter } from "./moderation.js";
+import { assetRouter, pageRouter } from "./pages.js";
 import { publicRouter } from "./public.js";
 import { safetyRouter } from "./safety.js";
 
@@ -19,7 +20,16 @@ export const ROUTERS = [
   accountRouter,
   safetyRouter,
   moderationRouter,
+  pageRouter,
 ];
+
+const CSP_DIRECTIVES = {
+  fontSrc: ["'self'"],
+  scriptSrc: ["'none'"],
+  styleSrc: ["'self'"],
+  // Every asset URL is relative, so it already has the scheme of its page.
+  upgradeInsecureRequests: null,
+};
 
 // Keeps messages and photos out of proxy caches and the phone's HTTP cache.
 function disableCaching(request, response, next) {
@@ -33,9 +43,10 @@ export function mountRoutes(app, context) {
   app.disable("etag");
   app.use(
     createRequestLogger(context.logger),
-    helmet(),
+    helmet({ contentSecurityPolicy: { directives: CSP_DIRECTIVES } }),
     // Any origin is safe: the API takes bearer tokens and no cookies.
     cors({ maxAge: 7200 }),
+    assetRouter,
     disableCaching,
     parseJsonBody,
     ROUTERS,
