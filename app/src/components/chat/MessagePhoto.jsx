@@ -6,9 +6,9 @@ import { View } from "react-native";
 import { createThemedStyles, RADII, SPACING } from "#styles";
 
 import { Icon, Text, Touchable } from "../base/index.js";
+import { PHOTO_WIDTH } from "./metrics.js";
 import { PhotoImage } from "./PhotoImage.jsx";
 
-const FRAME_WIDTH = 240;
 // A panorama or a long screenshot is cropped; the viewer shows all of it.
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 2;
@@ -85,7 +85,7 @@ export function MessagePhoto(props) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
-    width: FRAME_WIDTH,
+    width: PHOTO_WIDTH,
     maxWidth: "100%",
     overflow: "hidden",
     borderRadius: RADII.control,

@@ -1,1 +1,6 @@
-export {};
+export * from "./useAutoScroll.js";
+export * from "./useChatView.js";
+export * from "./useHighlight.js";
+export * from "./useMessageCommands.js";
+export * from "./useSelectedMessage.js";
+export * from "./useViewportReporting.js";

@@ -1,9 +1,19 @@
-import { useTranslation } from "react-i18next";
+import { useIsFocused } from "@react-navigation/native";
 
-import { Screen } from "#components";
+import { Chat } from "#sections";
 
-/** The Chat route. */
-export function ChatScreen({ navigation }) {
-  const { t } = useTranslation(undefined, { keyPrefix: "chat.chat" });
-  return <Screen title={t("title")} onBack={navigation.goBack} />;
+/** The Chat route, for a room or a thread. */
+export function ChatScreen({ navigation, route }) {
+  const { conversationId } = route.params;
+  return (
+    <Chat
+      key={conversationId}
+      conversationId={conversationId}
+      isFocused={useIsFocused()}
+      onBack={navigation.goBack}
+      onOpenThread={(threadId) =>
+        navigation.push("Chat", { conversationId: threadId })
+      }
+    />
+  );
 }

@@ -1,1 +1,2 @@
-export {};
+export * from "./MessageActionSheet.jsx";
+export * from "./PendingActionSheet.jsx";

@@ -1,1 +1,2 @@
-export {};
+export * from "./messageGrouping.js";
+export * from "./messagePreview.js";

@@ -1,0 +1,104 @@
+import MessageCircleHeart from "lucide-react-native/icons/message-circle-heart";
+import MessageCircleOff from "lucide-react-native/icons/message-circle-off";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+
+import {
+  Button,
+  ChatSkeleton,
+  EmptyState,
+  ErrorState,
+  MessageAnnouncer,
+  OfflineState,
+  RequestNotice,
+} from "#components";
+import { useIsOnline, useMessageWindow, useRuntime } from "#hooks";
+import { ROOM_APPEARANCES } from "#styles";
+import { hasMessageContent } from "#utils";
+
+import { MessageList } from "./MessageList.jsx";
+
+function ThreadRequest({ chat: { conversation, viewActions }, messages }) {
+  const message = messages.findLast(hasMessageContent);
+  return (
+    <RequestNotice
+      isReported={message?.viewer_has_reported}
+      onBlock={() => viewActions.openOverlay("block", conversation.member)}
+      onReport={
+        message && (() => viewActions.openOverlay("report", message.id))
+      }
+    />
+  );
+}
+
+/** The message list, or the loading, empty, error, offline or inaccessible state. */
+export function ChatBody({ chat, conversationQuery, isFocused, onBack }) {
+  const { t } = useTranslation(undefined, { keyPrefix: "chat" });
+  const runtime = useRuntime();
+  const isOnline = useIsOnline();
+  const { conversationId, conversation, entries, viewerId } = chat;
+  const messageWindow = useMessageWindow(conversationId);
+  const { messages, isLoaded } = messageWindow;
+  const isReady = isLoaded && Boolean(conversation);
+  const error = conversation ? messageWindow.error : conversationQuery.error;
+
+  function reloadChat() {
+    conversationQuery.refetch();
+    runtime.messages.catchUp(conversationId);
+  }
+
+  function renderState() {
+    const getTexts = (key) => ({
+      title: t(`${key}.title`),
+      message: t(`${key}.message`),
+    });
+    if (conversation === null || error?.code === "not_found") {
+      return (
+        <EmptyState icon={MessageCircleOff} {...getTexts("inaccessible")}>
+          <Button label={t("inaccessible.back")} onPress={onBack} />
+        </EmptyState>
+      );
+    }
+    if (isReady && conversation.kind === "room") {
+      const appearance = ROOM_APPEARANCES[conversation.room_id];
+      return <EmptyState {...appearance} {...getTexts("emptyRoom")} />;
+    }
+    if (isReady) {
+      return (
+        <EmptyState icon={MessageCircleHeart} {...getTexts("emptyThread")} />
+      );
+    }
+    if (!isOnline) return <OfflineState />;
+    if (error) return <ErrorState error={error} onRetry={reloadChat} />;
+    return <ChatSkeleton />;
+  }
+
+  const hasItems =
+    Boolean(conversation) && messages.length + entries.length > 0;
+  const isRequest = conversation?.is_request && !conversation.is_read_only;
+  return (
+    <>
+      {hasItems ? (
+        <MessageList
+          chat={chat}
+          messageWindow={messageWindow}
+          footer={
+            isRequest ? <ThreadRequest chat={chat} messages={messages} /> : null
+          }
+        />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.state}
+        >
+          {renderState()}
+        </ScrollView>
+      )}
+      {isFocused && isLoaded && (
+        <MessageAnnouncer latestMessage={messages.at(-1)} viewerId={viewerId} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ state: { flexGrow: 1 } });

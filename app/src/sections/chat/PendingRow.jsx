@@ -1,0 +1,78 @@
+import { memo, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  Bubble,
+  BubbleLine,
+  DeliveryStatus,
+  MessagePhoto,
+  RowFrame,
+} from "#components";
+import { useMessageCommands, useRuntime } from "#hooks";
+
+import { ReplyQuote } from "./ReplyQuote.jsx";
+
+/** The row of a send queue `entry`. Every other prop is a primitive or stable. */
+export const PendingRow = memo(function PendingRow({
+  entry,
+  isGroupEnd,
+  viewActions,
+  onQuotePress,
+  ...frameProps
+}) {
+  const { t } = useTranslation(undefined, { keyPrefix: "chat.message" });
+  const { sendQueue, services } = useRuntime();
+  const { editEntry } = useMessageCommands();
+  const { client_id: clientId } = entry;
+  const photoUri = entry.photo?.uri;
+  const source = useMemo(
+    () => photoUri && { uri: services.photos.resolveUri(photoUri) },
+    [photoUri, services]
+  );
+
+  const openActions = () => viewActions.openOverlay("pendingActions", clientId);
+  const quote = entry.reply_to_message_id && (
+    <ReplyQuote
+      reply={entry}
+      isOwn
+      onPress={onQuotePress}
+      onLongPress={openActions}
+    />
+  );
+  const photo = source && (
+    <MessagePhoto
+      source={source}
+      width={entry.photo.width}
+      height={entry.photo.height}
+      onPress={() =>
+        viewActions.openOverlay("pendingPhoto", { ...entry.photo, source })
+      }
+      onLongPress={openActions}
+    />
+  );
+
+  return (
+    <RowFrame {...frameProps} isOwn>
+      <BubbleLine
+        isOwn
+        actionsLabel={t("ownActions")}
+        onOpenActions={openActions}
+      >
+        <Bubble
+          isOwn
+          quote={quote}
+          photo={photo}
+          text={entry.body}
+          onLongPress={openActions}
+        />
+      </BubbleLine>
+      <DeliveryStatus
+        entry={entry}
+        isExplained={isGroupEnd}
+        onRetry={() => sendQueue.retryMessage(clientId)}
+        onEdit={() => editEntry(entry)}
+        onDiscard={() => sendQueue.discardMessage(clientId)}
+      />
+    </RowFrame>
+  );
+});
