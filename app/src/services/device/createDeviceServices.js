@@ -12,8 +12,8 @@ import { tokenStore } from "./tokenStore.js";
 
 /** Everything outside the app that `<App>` uses on a phone. Call it once. */
 export function createDeviceServices() {
-  deleteTemporaryFiles();
-  registerNotificationTask();
+  // The app must start, and offer 988, even if these fail.
+  Promise.allSettled([deleteTemporaryFiles(), registerNotificationTask()]);
   return {
     ...createPortableServices(API_URL),
     biometrics,

@@ -35,6 +35,6 @@ export const photoFileStore = {
 
   async deleteAllFiles() {
     deleteIfExists(getPhotoDirectory());
-    deleteTemporaryFiles();
+    await deleteTemporaryFiles();
   },
 };

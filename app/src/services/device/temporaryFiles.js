@@ -15,7 +15,7 @@ export function deleteIfExists(entry) {
 }
 
 /** Deletes data exports and the photo copies that an interrupted pick left. */
-export function deleteTemporaryFiles() {
+export async function deleteTemporaryFiles() {
   for (const directoryName of TEMPORARY_DIRECTORY_NAMES) {
     deleteIfExists(new Directory(Paths.cache, directoryName));
   }
