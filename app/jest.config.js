@@ -10,6 +10,8 @@ const transformIgnorePatterns = [
 export default {
   // With a cold cache, the first render also transforms lazily required modules.
   testTimeout: 60_000,
+  // One per platform. The default on 2 cores is 1.
+  maxWorkers: 2,
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/native/**/*.test.{js,jsx}"],
