@@ -16,7 +16,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     timezoneId: "America/New_York",
-    permissions: ["clipboard-read", "clipboard-write"],
+    // A page loaded offline has no loopback address, so needs local-network-access.
+    permissions: ["clipboard-read", "clipboard-write", "local-network-access"],
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
   },
