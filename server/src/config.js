@@ -18,7 +18,15 @@ const environmentSchema = Joi.object({
   SMTP_URL: createPatternSchema(
     /^smtps?:\/\/\S+$/,
     "an smtp:// or smtps:// URL"
-  ).required(),
+  )
+    .custom((url, helpers) =>
+      URL.canParse(url)
+        ? url
+        : helpers.message(
+            "{#label} must be a valid URL with a percent-encoded password"
+          )
+    )
+    .required(),
   MAIL_FROM: createPatternSchema(
     /^([^\s<>@]+@[^\s<>@]+|[^\r\n<>]*<[^\s<>@]+@[^\s<>@]+>)$/,
     "an e-mail address, or Name <address>"

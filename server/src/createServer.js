@@ -10,6 +10,8 @@ import { startJobWorkers } from "./jobs/index.js";
 import { mountRoutes } from "./routes/index.js";
 import { mountSocketHandlers } from "./sockets/index.js";
 
+const REQUEST_DRAIN_TIMEOUT_MS = 10_000;
+
 /**
  * Composes the HTTP API, the socket server and the job workers.
  * `dependencies` is `{config, pool, logger, mailer, createPushGateway, clock}`.
@@ -22,8 +24,20 @@ export async function createServer(dependencies) {
   const io = createSocketServer(httpServer, pool, logger);
   const context = await createContext(dependencies, io);
   mountRoutes(app, context);
-  const stopSessionChecks = mountSocketHandlers(io, context);
+  const stopSocketHandlers = mountSocketHandlers(io, app, context);
   await startJobWorkers(context);
+
+  async function drainConnections() {
+    await stopSocketHandlers();
+    // Ends each busy connection after its response, and a stalled one at the timeout.
+    httpServer.keepAliveTimeout = 1;
+    const timer = setTimeout(
+      () => httpServer.closeAllConnections(),
+      REQUEST_DRAIN_TIMEOUT_MS
+    );
+    await io.close();
+    clearTimeout(timer);
+  }
 
   return {
     context,
@@ -34,14 +48,17 @@ export async function createServer(dependencies) {
         host: config.host,
         backlog: 8192,
       });
-      await once(httpServer, "listening");
+      await once(httpServer, "listening").catch((cause) => {
+        throw new Error(
+          `Cannot listen (${cause.message}). Correct HOST or PORT.`,
+          { cause }
+        );
+      });
       const { address, port } = httpServer.address();
       return formatUrl({ protocol: "http", hostname: address, port });
     },
     async close() {
-      stopSessionChecks();
-      await io.close();
-      await context.jobQueue.stop();
+      await Promise.all([drainConnections(), context.jobQueue.stop()]);
     },
   };
 }

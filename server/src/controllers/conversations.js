@@ -31,19 +31,13 @@ export async function getConversation({ pool }, viewer, { id }) {
   return { conversation: serializeConversation(row) };
 }
 
-/** Returns the viewer's thread with `member_id`, created first when there is none. */
-export async function openThread(context, viewer, { member_id }) {
-  const { pool, clock, rateLimiter } = context;
-  const memberIds = [viewer.id, member_id];
-  // Counted before the transaction, which must not wait for a second connection.
-  if (!(await findThread(pool, memberIds)))
-    await rateLimiter.countAction("threads", viewer.id);
-
-  const { id } = await runTransaction(pool, async (transaction) => {
+function findOrCreateThread({ pool, clock }, viewer, memberId) {
+  const memberIds = [viewer.id, memberId];
+  return runTransaction(pool, async (transaction) => {
     const [user, recipient] = await lockMemberPair(
       transaction,
       viewer,
-      member_id
+      memberId
     );
     const thread = await findThread(transaction, memberIds);
     const hasBlock = await hasBlockBetween(transaction, ...memberIds);
@@ -52,6 +46,16 @@ export async function openThread(context, viewer, { member_id }) {
     assertNotSuspended(user, clock.now());
     return insertThread(transaction, memberIds);
   });
+}
+
+/** Returns the viewer's thread with `member_id`, created first when there is none. */
+export async function openThread(context, viewer, { member_id }) {
+  const { pool, rateLimiter } = context;
+  const getThread = () => findOrCreateThread(context, viewer, member_id);
+  // Counted outside the transaction, which must not wait for a second connection.
+  const { id } = (await findThread(pool, [viewer.id, member_id]))
+    ? await getThread()
+    : await rateLimiter.runCountedAction("threads", viewer.id, getThread);
   return getConversation(context, viewer, { id });
 }
 

@@ -32,7 +32,9 @@ async function setBlock(
   isBlocked
 ) {
   await runTransaction(pool, async (transaction) => {
-    await lockMemberPair(transaction, viewer, memberId);
+    const [, member] = await lockMemberPair(transaction, viewer, memberId);
+    // Changing the block would show which "Former member" posts belong to memberId.
+    if (member.status === "deleted") return;
     const writeBlock = isBlocked ? insertBlock : deleteBlock;
     await writeBlock(transaction, {
       blockerId: viewer.id,

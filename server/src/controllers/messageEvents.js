@@ -59,7 +59,11 @@ export async function changeMessageStatus(
       broadcaster.emitToAudience(audience, EVENTS.messageDeleted, payload),
     hidden: () =>
       emitWithPrivateFields(broadcaster, {
-        audience,
+        // A repeat would tell other members that a report cites self-harm risk.
+        audience:
+          message.status === "hidden"
+            ? { ...audience, member_ids: [] }
+            : audience,
         event: EVENTS.messageHidden,
         payload,
         memberId: message.sender_id,

@@ -4,6 +4,7 @@ import {
   selectRevokedSessions,
 } from "../queries/sessions.js";
 import { hashToken } from "../utils/hashing.js";
+import { getIpAddressKey } from "../utils/ipAddress.js";
 import { RequestError } from "../utils/RequestError.js";
 import { assertNotSuspended } from "./guards.js";
 
@@ -16,7 +17,10 @@ export async function authenticateSession(
     typeof token === "string" &&
     (await findSessionUser(pool, hashToken(token)));
   if (!viewer) {
-    await rateLimiter.countRequest("requestsPerIpAddress", ipAddress);
+    await rateLimiter.countRequest(
+      "requestsPerIpAddress",
+      getIpAddressKey(ipAddress)
+    );
     throw new RequestError("unauthorized");
   }
   await rateLimiter.countRequest("requestsPerMember", viewer.id);

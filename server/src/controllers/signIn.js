@@ -18,6 +18,7 @@ import {
 import { upsertUser } from "../queries/users.js";
 import { serializeUser } from "../serializers/users.js";
 import { hashToken } from "../utils/hashing.js";
+import { getIpAddressKey } from "../utils/ipAddress.js";
 import { RequestError } from "../utils/RequestError.js";
 import { addMilliseconds } from "../utils/time.js";
 
@@ -42,24 +43,33 @@ If you did not ask for a code, you can ignore this e-mail.
   };
 }
 
-export async function requestSignInCode(context, { email, ipAddress }) {
-  const { pool, clock, mailer, rateLimiter } = context;
-  await rateLimiter.countAction("codesPerIpAddress", ipAddress);
-  await rateLimiter.countAction("codesPerEmail", email);
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
-    SIGN_IN_CODE_LENGTH,
-    "0"
-  );
-  await replaceSignInCode(pool, {
-    ...hashCredentials(context, email, code),
-    expiresAt: addMilliseconds(clock.now(), SIGN_IN_CODE_TTL_MS),
-  });
-  await mailer.sendMail(createCodeMail(email, code)).catch((cause) => {
+function sendCodeMail(mailer, email, code) {
+  return mailer.sendMail(createCodeMail(email, code)).catch((cause) => {
     throw new RequestError("service_unavailable", {
       message:
         "We couldn’t send the e-mail. Check the address, or try again in a few minutes.",
       cause,
     });
+  });
+}
+
+/** A code that cannot be sent replaces no code and counts only against `ipAddress`. */
+export async function requestSignInCode(context, { email, ipAddress }) {
+  const { pool, clock, mailer, rateLimiter } = context;
+  await rateLimiter.countAction(
+    "codesPerIpAddress",
+    getIpAddressKey(ipAddress)
+  );
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
+    SIGN_IN_CODE_LENGTH,
+    "0"
+  );
+  await rateLimiter.runCountedAction("codesPerEmail", email, () =>
+    sendCodeMail(mailer, email, code)
+  );
+  await replaceSignInCode(pool, {
+    ...hashCredentials(context, email, code),
+    expiresAt: addMilliseconds(clock.now(), SIGN_IN_CODE_TTL_MS),
   });
 }
 

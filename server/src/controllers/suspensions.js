@@ -8,6 +8,7 @@ import {
 import { RequestError } from "../utils/RequestError.js";
 import { emitUserChanged } from "./account.js";
 import { recordAction } from "./auditLog.js";
+import { assertFound } from "./guards.js";
 import { lockMemberPair } from "./locking.js";
 import { notifyModerators } from "./moderatorAlerts.js";
 import { sendNotice } from "./notices.js";
@@ -59,7 +60,8 @@ export async function listSuspensions({ pool, clock }, moderator) {
 
 export function reinstateMember(context, moderator, { member_id }) {
   return runTransaction(context.pool, async (transaction) => {
-    await lockMemberPair(transaction, moderator, member_id);
+    const [, member] = await lockMemberPair(transaction, moderator, member_id);
+    assertFound(member.status !== "deleted");
     const suspensions = await selectActiveSuspensions(
       transaction,
       member_id,

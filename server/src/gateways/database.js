@@ -33,14 +33,21 @@ export function createPool(databaseUrl, logger) {
   return pool;
 }
 
-/** Applies pending migrations. Concurrent callers wait for each other. */
-export async function migrateDatabase(pool, logger) {
-  const client = await pool.connect().catch((cause) => {
+async function connectAtStartup(pool) {
+  try {
+    // Throws synchronously when the URL is malformed.
+    return await pool.connect();
+  } catch (cause) {
     throw new Error(
       `Cannot connect to PostgreSQL (${cause.message || cause.code}). Start it, or correct DATABASE_URL.`,
       { cause }
     );
-  });
+  }
+}
+
+/** Applies pending migrations. Concurrent callers wait for each other. */
+export async function migrateDatabase(pool, logger) {
+  const client = await connectAtStartup(pool);
   try {
     await runner({
       dbClient: client,

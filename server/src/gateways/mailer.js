@@ -7,6 +7,7 @@ export function createMailer({ smtpUrl, mailFrom }) {
   const transport = nodemailer.createTransport(
     {
       url: smtpUrl,
+      dnsTimeout: SMTP_TIMEOUT_MS,
       connectionTimeout: SMTP_TIMEOUT_MS,
       greetingTimeout: SMTP_TIMEOUT_MS,
       socketTimeout: SMTP_TIMEOUT_MS,

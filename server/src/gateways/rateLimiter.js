@@ -44,10 +44,26 @@ export function createRateLimiter(pool, hashWithSecret) {
     tableCreated: true,
     clearExpiredByTimeout: false,
   });
+
+  function countAction(name, key) {
+    return actionLimiters[name]
+      .consume(hashWithSecret(key))
+      .catch(throwRefusal);
+  }
+
   return {
     countRequest: (name, key) =>
       requestLimiters[name].consume(key).catch(throwRefusal),
-    countAction: (name, key) =>
-      actionLimiters[name].consume(hashWithSecret(key)).catch(throwRefusal),
+    countAction,
+    /** Counts and runs `action`, and takes the count back when `action` rejects. */
+    async runCountedAction(name, key, action) {
+      await countAction(name, key);
+      try {
+        return await action();
+      } catch (error) {
+        await actionLimiters[name].reward(hashWithSecret(key));
+        throw error;
+      }
+    },
   };
 }

@@ -3,6 +3,7 @@ import { Server } from "socket.io";
 
 const MAX_FRAME_BYTES = 64 * 1024;
 const HANDSHAKE_TIMEOUT_MS = 30_000;
+const CLOSE_TIMEOUT_MS = 1000;
 
 // The adapter replaces a terminated LISTEN client without releasing its pool slot.
 function createAdapterPool(pool) {
@@ -29,5 +30,12 @@ export function createSocketServer(httpServer, pool, logger) {
   // Write all frames of one flush with a single system call.
   io.engine.on("flush", (connection) => connection.request.socket.cork());
   io.engine.on("drain", (connection) => connection.request.socket.uncork());
+  // ws waits 30 s for an unreachable client's close frame, which delays shutdown.
+  io.engine.on("connection", (connection) => {
+    const { socket } = connection.request;
+    connection.once("close", () =>
+      socket.setTimeout(CLOSE_TIMEOUT_MS, () => socket.destroy())
+    );
+  });
   return io;
 }

@@ -3,6 +3,7 @@ import {
   authenticateModerator,
   authenticateSession,
 } from "../controllers/sessions.js";
+import { getIpAddressKey } from "../utils/ipAddress.js";
 
 function createGuard(authenticate) {
   return async (request, response, next) => {
@@ -23,7 +24,7 @@ export const requireModerator = createGuard(authenticateModerator);
 export async function allowAnonymous(request, response, next) {
   await request.app.locals.context.rateLimiter.countRequest(
     "requestsPerIpAddress",
-    request.ip
+    getIpAddressKey(request.ip)
   );
   next();
 }

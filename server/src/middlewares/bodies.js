@@ -5,6 +5,9 @@ import multer from "multer";
 import { RequestError } from "../utils/RequestError.js";
 
 const MAX_JSON_BYTES = 32 * 1024;
+// The parsers read a refused body to its end, so that its sender gets the
+// response and not a reset. Above this length, the refusal does not wait.
+const MAX_DRAINED_BYTES = 20_000_000;
 
 const readJson = express.json({ limit: MAX_JSON_BYTES });
 const readMultipart = multer({
@@ -12,6 +15,11 @@ const readMultipart = multer({
 }).single("photo");
 
 export function parseJsonBody(request, response, next) {
+  if (Number(request.get("content-length")) > MAX_DRAINED_BYTES) {
+    throw new RequestError("payload_too_large", {
+      message: "That is too large to send.",
+    });
+  }
   readJson(request, response, (error) => {
     if (!error) return next();
     next(

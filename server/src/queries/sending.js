@@ -3,7 +3,10 @@ import { buildMessageColumns } from "./columns.js";
 import { buildFilteredTermMatch } from "./filteredTerms.js";
 import { buildConversationFilter, buildMessageFilter } from "./visibility.js";
 
-/** Returns the stored facts that the send rules need, one row per entry, in order. */
+/**
+ * Returns the stored facts that the send rules need, one row per entry, in order.
+ * Locks each attachable photo, so that clean-up cannot discard it before the commit.
+ */
 export function selectSendChecks(
   transaction,
   { conversationId, entries, windowStart }
@@ -17,6 +20,7 @@ export function selectSendChecks(
        NOT ${buildConversationFilter("e.sender_id")} AS has_block,
        (SELECT true FROM photos
         WHERE path = e.photo_path AND uploader_id = e.sender_id AND NOT is_attached
+        FOR NO KEY UPDATE
        ) AS is_photo_attachable,
        (SELECT true FROM messages m
         WHERE m.id = e.reply_to_message_id AND m.conversation_id = c.id

@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { EVENTS, MINUTE_MS } from "@porchside/common";
 
 import {
@@ -11,11 +13,15 @@ import { createSendHandler } from "./sendHandler.js";
 const MAX_SOCKETS_PER_MEMBER = 10;
 const SESSION_CHECK_INTERVAL_MS = 15_000;
 
-async function authenticateSocket(context, socket) {
-  const { auth, address } = socket.handshake;
+// A WebSocket upgrade bypasses Express, whose `request.ip` applies TRUST_PROXY.
+function getIpAddress(app, { headers, socket }) {
+  return Object.assign(Object.create(app.request), { headers, socket }).ip;
+}
+
+async function authenticateSocket(context, app, socket) {
   const viewer = await authenticateMember(context, {
-    token: auth.token,
-    ipAddress: address,
+    token: socket.handshake.auth.token,
+    ipAddress: getIpAddress(app, socket.request),
   });
   if (socket.nsp.adapter.rooms.get(viewer.id)?.size >= MAX_SOCKETS_PER_MEMBER) {
     throw new RequestError("rate_limited", {
@@ -27,20 +33,30 @@ async function authenticateSocket(context, socket) {
   socket.join([viewer.id, viewer.session_id]);
 }
 
-/** Handles connections and events. Returns a function that stops the session checks. */
-export function mountSocketHandlers(io, context) {
+/**
+ * Handles connections and events. Returns a function that stops accepting sends
+ * and resolves when those in progress are acknowledged.
+ */
+export function mountSocketHandlers(io, app, context) {
   const handleSend = createSendHandler(context);
+  const pendingSends = new Set();
+  let isStopping = false;
 
   io.use((socket, next) =>
-    authenticateSocket(context, socket).then(next, (cause) => {
+    authenticateSocket(context, app, socket).then(next, (cause) => {
       const data = serializeError(cause, context.logger);
       next(Object.assign(new Error(data.code), { data }));
     })
   );
   io.on("connection", (socket) => {
-    socket.on(EVENTS.messageSend, (...eventArguments) =>
-      handleSend(socket.data, eventArguments)
-    );
+    socket.on(EVENTS.messageSend, async (...eventArguments) => {
+      // The client repeats an unacknowledged send after it reconnects.
+      if (isStopping) return;
+      const send = handleSend(socket.data, eventArguments);
+      pendingSends.add(send);
+      await send;
+      pendingSends.delete(send);
+    });
   });
 
   // A revocation is missed while this process's LISTEN connection is down.
@@ -53,5 +69,12 @@ export function mountSocketHandlers(io, context) {
       context.logger.warn(error, "session check failed")
     );
   }, SESSION_CHECK_INTERVAL_MS);
-  return () => clearInterval(timer);
+
+  return async function stopSocketHandlers() {
+    isStopping = true;
+    clearInterval(timer);
+    await Promise.all(pendingSends);
+    // io.close() discards the acknowledgements that Engine.IO has not flushed.
+    await setImmediate();
+  };
 }
