@@ -1,0 +1,6 @@
+export * from "@porchside/dev/testing/index.js";
+
+export * from "./actions.js";
+export * from "./assertions.js";
+export * from "./storage.js";
+export * from "./suiteServer.js";
