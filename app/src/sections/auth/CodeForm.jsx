@@ -17,7 +17,6 @@ import { formatDuration, isRefusalCode } from "#utils";
 import { CodeInput } from "./CodeInput.jsx";
 import { ResendCodeButton } from "./ResendCodeButton.jsx";
 import { StepHeading } from "./StepHeading.jsx";
-import { SuspendedSignInBanner } from "./SuspendedSignInBanner.jsx";
 
 const FIELD_ERROR_CODES = ["invalid_code", "expired_code"];
 
@@ -29,8 +28,8 @@ export function CodeForm({ email, onRefused }) {
   const [code, setCode] = useState("");
   const [fieldError, setFieldError] = useState(null);
   const isSuspended = error?.code === "suspended";
-  const isRetryable =
-    error && !isSuspended && !FIELD_ERROR_CODES.includes(error.code);
+  const requestError = FIELD_ERROR_CODES.includes(error?.code) ? null : error;
+  const isRetryable = requestError && !isSuspended;
 
   function handleError(failure) {
     if (isRefusalCode(failure.code)) onRefused(failure);
@@ -77,8 +76,7 @@ export function CodeForm({ email, onRefused }) {
           onSubmitEditing={() => submitCode(code)}
         />
         <FieldError message={fieldError} />
-        {isSuspended && <SuspendedSignInBanner message={error.message} />}
-        {isRetryable && <ErrorBanner error={error} />}
+        <ErrorBanner error={requestError} />
         <Button
           label={isPending ? t("busy") : t(isRetryable ? "retry" : "submit")}
           isBusy={isPending}
