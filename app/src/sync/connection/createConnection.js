@@ -2,7 +2,11 @@ import { EVENTS, REQUEST_TIMEOUT_MS, SECOND_MS } from "@porchside/common";
 
 import { ApiError } from "../../services/api/ApiError.js";
 import { subscribeToValue } from "../../stores/subscribeToValue.js";
-import { combineCleanups, createTimer } from "../../utils/data/tasks.js";
+import {
+  combineCleanups,
+  createTimer,
+  ignoreError,
+} from "../../utils/data/tasks.js";
 
 const MIN_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 15 * SECOND_MS;
@@ -72,6 +76,8 @@ export function createConnection({ services, stores, session }) {
     closeSocket();
     if (!isOnline) setStatus("reconnecting");
     else if (token) openSocket(token);
+    // The keychain may have been locked at start.
+    else session.getToken().catch(ignoreError);
   }
 
   return {

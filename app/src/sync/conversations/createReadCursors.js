@@ -50,6 +50,7 @@ export function createReadCursors({ api, stores, memberStorage, lists }) {
     },
 
     markRead(conversationId, sequenceNumber) {
+      if (!stores.session.getState().user) return;
       const currentCursor =
         store.getState()[conversationId] ??
         lists.findConversation(conversationId)?.read_sequence_number ??
