@@ -155,13 +155,13 @@ export async function holdLocks({ pool }, text, values) {
   await client.query("BEGIN");
   await client.query(text, values);
   return {
-    waitForBlockedQuery: () =>
+    waitForBlockedQueries: (count) =>
       waitUntil(async () => {
         const { rowCount } = await pool.query(
-          "SELECT FROM pg_stat_activity WHERE $1 = ANY(pg_blocking_pids(pid))",
-          [client.processID]
+          `SELECT FROM pg_stat_activity
+           WHERE datname = current_database() AND wait_event_type = 'Lock'`
         );
-        return rowCount > 0;
+        return rowCount >= count;
       }).catch((error) => {
         client.release(error);
         throw error;
