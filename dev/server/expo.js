@@ -4,7 +4,7 @@ import path from "node:path";
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli");
 
-/** Runs the Expo CLI in dev/, without contacting Expo's services. */
+/** Runs the Expo CLI in dev/, in offline mode and without telemetry. */
 export function spawnExpo(args, { env, stdio }) {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: path.join(import.meta.dirname, ".."),
