@@ -1,3 +1,4 @@
 export * from "./useComposer.js";
 export * from "./useCrisisPrompt.js";
 export * from "./useRateLimitToast.js";
+export * from "./useReplyFocus.js";

@@ -1,6 +1,8 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 
 import { hasCrisisPhrase } from "#utils";
+
+import { useDebouncedEffect } from "./useDebouncedEffect.js";
 
 // Waiting for a pause keeps "want to die" in "want to diet" from matching.
 const DEBOUNCE_DELAY_MS = 700;
@@ -18,11 +20,7 @@ export function useCrisisPrompt(text) {
     if (status === "idle" && hasCrisisPhrase(text)) setStatus("visible");
   }
 
-  const handleTimeout = useEffectEvent(checkText);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => handleTimeout(), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [text]);
+  useDebouncedEffect(checkText, text, DEBOUNCE_DELAY_MS);
 
   return {
     isVisible: status === "visible",

@@ -1,1 +1,3 @@
+export * from "./useCurrentTime.js";
+export * from "./useMemberSearch.js";
 export * from "./useUnreadThreadCount.js";

@@ -1,11 +1,16 @@
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "#components";
+import { ThreadList } from "#sections";
 
 /** The Messages route. */
-export function MessagesScreen() {
+export function MessagesScreen({ navigation }) {
   const { t } = useTranslation(undefined, {
     keyPrefix: "conversations.messages",
   });
-  return <Screen title={t("title")} />;
+  return (
+    <Screen title={t("title")}>
+      <ThreadList onNewMessage={() => navigation.navigate("NewMessage")} />
+    </Screen>
+  );
 }

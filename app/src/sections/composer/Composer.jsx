@@ -35,7 +35,10 @@ export function Composer({ conversation }) {
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom + SPACING.md }]}>
+    <View
+      testID="composer"
+      style={[styles.bar, { paddingBottom: insets.bottom + SPACING.md }]}
+    >
       {renderContent()}
     </View>
   );

@@ -13,7 +13,12 @@ import {
   DraftStatus,
   IconButton,
 } from "#components";
-import { useComposer, useCrisisPrompt, useCrisisSheet } from "#hooks";
+import {
+  useComposer,
+  useCrisisPrompt,
+  useCrisisSheet,
+  useReplyFocus,
+} from "#hooks";
 import { createThemedStyles, SPACING } from "#styles";
 import { focusElement } from "#utils";
 
@@ -28,6 +33,7 @@ export function DraftEditor({ conversationId, name }) {
   const { draft, updateDraft, isPickingPhoto } = composer;
   const crisisPrompt = useCrisisPrompt(draft.text);
   const { openCrisisSheet } = useCrisisSheet();
+  useReplyFocus(inputRef, draft.reply_to_message_id);
 
   // Wraps the `action` of a control that disappears or is disabled by it.
   const withInputFocus = (action) => () => {

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ComposerAccessory, Icon, Text } from "#components";
 import { useCurrentUser, useQuote } from "#hooks";
-
-import { formatMessagePreview } from "../../utils/chat/messagePreview.js";
+import { formatMessagePreview } from "#utils";
 
 /** The message that the draft answers, as far as the member may see it. */
 export function ReplyPreview({ conversationId, messageId, onCancel }) {

@@ -1,12 +1,14 @@
 import CirclePause from "lucide-react-native/icons/circle-pause";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "#components";
+import { Banner, Text } from "#components";
+import { useResources } from "#hooks";
 import { formatDateTime } from "#utils";
 
 /** Replaces the editor during a suspension. `suspendedUntil` is null when permanent. */
 export function SuspensionNotice({ suspendedUntil }) {
   const { t } = useTranslation(undefined, { keyPrefix: "composer.suspension" });
+  const { supportEmail } = useResources();
   const title = suspendedUntil
     ? t("temporary", { date: formatDateTime(suspendedUntil) })
     : t("permanent");
@@ -17,6 +19,12 @@ export function SuspensionNotice({ suspendedUntil }) {
       title={title}
       message={t("message")}
       isLive
-    />
+    >
+      {supportEmail && (
+        <Text variant="secondary" color="warning" selectable>
+          {t("appeal", { email: supportEmail })}
+        </Text>
+      )}
+    </Banner>
   );
 }

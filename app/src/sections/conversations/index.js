@@ -1,1 +1,2 @@
-export {};
+export * from "./RoomList.jsx";
+export * from "./ThreadList.jsx";

@@ -1,0 +1,32 @@
+import { useIsFocused } from "@react-navigation/native";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Tag } from "#components";
+import { useConnectionStatus, useIsOnline } from "#hooks";
+import { SPACING } from "#styles";
+
+/** Says that a list may be outdated while the chat connection is down. */
+export function ConnectionNotice() {
+  const { t } = useTranslation(undefined, {
+    keyPrefix: "conversations.connection",
+  });
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const status = useConnectionStatus();
+  if (status !== "reconnecting" || !isFocused) return null;
+  return (
+    <Tag
+      tone="warning"
+      icon={isOnline ? RefreshCw : WifiOff}
+      label={t(isOnline ? "reconnecting" : "offline")}
+      style={styles.tag}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: { alignSelf: "center", marginTop: SPACING.xs },
+});

@@ -1,0 +1,32 @@
+import { FlatList, StyleSheet } from "react-native";
+
+import { QueryState, ScrollContent, SkeletonList } from "#components";
+import { useCurrentTime } from "#hooks";
+import { SPACING } from "#styles";
+
+import { ConnectionNotice } from "./ConnectionNotice.jsx";
+import { ConversationRow } from "./ConversationRow.jsx";
+
+/** The rooms or threads of `query`, or its loading, `empty`, error or offline state. */
+export function ConversationList({ query, empty, contentStyle }) {
+  const now = useCurrentTime();
+  if (!query.data?.length) {
+    return (
+      <ScrollContent>
+        <QueryState query={query} skeleton={<SkeletonList />} empty={empty} />
+      </ScrollContent>
+    );
+  }
+  return (
+    <FlatList
+      data={query.data}
+      renderItem={({ item }) => <ConversationRow summary={item} now={now} />}
+      ListHeaderComponent={ConnectionNotice}
+      contentContainerStyle={[styles.content, contentStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 10, padding: SPACING.lg, paddingTop: 6 },
+});
