@@ -5,9 +5,9 @@ const STRIPPED_CHARACTERS = /[\0\u202a-\u202e\u2066-\u2069]/g;
 const LONE_SURROGATES = /[\ud800-\udfff]/gu;
 
 // Excludes separators, controls, format characters, combining marks, the Hangul
-// fillers and the blank Braille pattern.
+// fillers, the unassigned U+2065 and the blank Braille pattern.
 const VISIBLE_CHARACTER =
-  /[^\p{Z}\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+  /[^\p{Z}\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2065\u2800\u3164\uffa0]/u;
 
 /** Returns the length of `text` in Unicode code points. */
 export function countCodePoints(text) {

@@ -91,6 +91,8 @@ describe("findDisplayNameError", () => {
   for (const [expectedError, displayNames] of [
     [null, ["sam", "Quiet_River42", "a".repeat(20)]],
     [null, ["badminton_fan", "modest_mouse", "stafford", "supportive_sam"]],
+    [null, ["sam1988", "sad_mind", "mad_minute"]],
+    ["reserved", ["Bob_Admin", "webadmin", "ModSam", "PorchStaff"]],
     ["too_short", ["", "ab"]],
     ["too_long", ["a".repeat(21)]],
     ["invalid_characters", ["two words", "josé", "a-b", "sam\n", "\u0430dmin"]],
