@@ -1,8 +1,10 @@
 import { SECOND_MS } from "@porchside/common";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { Button, ErrorBanner } from "#components";
+import { Button, ErrorBanner, Text } from "#components";
 import { useCountdown, useRequestCode } from "#hooks";
+import { SPACING } from "#styles";
 import { showToast } from "#utils";
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;
@@ -20,21 +22,32 @@ export function ResendCodeButton({ email, onCodeSent }) {
     onCodeSent();
   }
 
+  if (isRunning) {
+    return (
+      <Text
+        variant="secondary"
+        color="textMuted"
+        align="center"
+        style={styles.countdown}
+      >
+        {t("resendCountdown", { count: remainingSeconds })}
+      </Text>
+    );
+  }
   return (
     <>
       <ErrorBanner error={codeRequest.error} />
       <Button
-        label={
-          isRunning
-            ? t("resendCountdown", { count: remainingSeconds })
-            : t("resend")
-        }
+        label={t("resend")}
         variant="text"
         isCompact
-        isDisabled={isRunning}
         isBusy={codeRequest.isPending}
         onPress={() => codeRequest.mutate(email, { onSuccess: handleSuccess })}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: SPACING.md },
+});

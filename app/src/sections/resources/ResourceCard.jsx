@@ -8,7 +8,7 @@ import Video from "lucide-react-native/icons/video";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Card, Icon, IconTile, ListRow } from "#components";
+import { Button, Card, Icon, IconTile, Text, Touchable } from "#components";
 import { useContactLink } from "#hooks";
 import { ContactFallback } from "#sheets";
 import { SPACING } from "#styles";
@@ -39,33 +39,43 @@ export function ResourceCard({ resource }) {
       value: target,
       keyword,
     });
-  const summary = [describeAction(displayKind, value), resource.hours]
-    .filter(Boolean)
-    .join(" · ");
+  const details = [resource.hours, resource.note].filter(Boolean).join(" · ");
   const textAction = describeAction("sms", textContact.value);
+
+  const summary = (
+    <View style={styles.row}>
+      <IconTile {...tile} />
+      <View style={styles.texts}>
+        <Text weight="semibold">{label}</Text>
+        <Text
+          variant="secondary"
+          weight="medium"
+          color={value ? "accent" : "textMuted"}
+        >
+          {value ? describeAction(displayKind, value) : t("noMeeting")}
+        </Text>
+        {Boolean(details) && (
+          <Text variant="caption" color="textMuted">
+            {details}
+          </Text>
+        )}
+      </View>
+      {value && (
+        <Icon
+          icon={kind === "link" ? ExternalLink : ChevronRight}
+          color="textMuted"
+          size={20}
+        />
+      )}
+    </View>
+  );
 
   return (
     <Card isList>
       {value ? (
-        <ListRow
-          title={label}
-          subtitle={resource.note ? `${summary}\n${resource.note}` : summary}
-          leading={<IconTile {...tile} />}
-          trailing={
-            <Icon
-              icon={kind === "link" ? ExternalLink : ChevronRight}
-              color="textMuted"
-              size={20}
-            />
-          }
-          onPress={() => openContact(contact)}
-        />
+        <Touchable onPress={() => openContact(contact)}>{summary}</Touchable>
       ) : (
-        <ListRow
-          title={label}
-          subtitle={t("noMeeting")}
-          leading={<IconTile {...tile} />}
-        />
+        summary
       )}
       {textContact.value && (
         <Button
@@ -88,6 +98,14 @@ export function ResourceCard({ resource }) {
 }
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1, gap: 2 },
   // Centers the icon under the tile and aligns the label with the title.
   textButton: { justifyContent: "flex-start", gap: 27, paddingLeft: 31 },
   fallback: { padding: SPACING.md },

@@ -44,6 +44,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
   box: {
     width: 24,

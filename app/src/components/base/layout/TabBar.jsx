@@ -68,7 +68,8 @@ const useStyles = createThemedStyles(({ colors, elevation, outline }) => ({
     backgroundColor: colors.surface,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: "center",
     gap: 2,
     paddingTop: 10,

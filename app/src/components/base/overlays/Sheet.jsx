@@ -137,7 +137,7 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     paddingLeft: 20,
     paddingRight: 10,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   content: {
     gap: SPACING.md,
     paddingHorizontal: 20,
