@@ -1,1 +1,2 @@
-export {};
+export * from "./MessageExcerpt.jsx";
+export * from "./MessagePanel.jsx";

@@ -1,1 +1,3 @@
-export {};
+export * from "./FactList.jsx";
+export * from "./ProfileSummary.jsx";
+export * from "./ReasonPicker.jsx";

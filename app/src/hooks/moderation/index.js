@@ -1,1 +1,2 @@
+export * from "./useModerationMutation.js";
 export * from "./useOpenReportCount.js";

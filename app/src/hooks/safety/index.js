@@ -1,1 +1,4 @@
-export {};
+export * from "./useMemberQueries.js";
+export * from "./useOpenThread.js";
+export * from "./useOverlayState.js";
+export * from "./useOverlayMutation.js";

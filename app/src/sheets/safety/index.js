@@ -1,1 +1,2 @@
-export {};
+export * from "./MemberProfileSheet.jsx";
+export * from "./ReportSheet.jsx";

@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+
+import {
+  Button,
+  ErrorBanner,
+  FieldError,
+  MessageExcerpt,
+  ReasonPicker,
+  Sheet,
+  Text,
+} from "#components";
+import { useModerationMutation, useOverlayState } from "#hooks";
+
+/**
+ * The form of a removal or suspension; open while `message` is not null.
+ * `sendRequest(moderationApi, reason)` sends it. `children` are further fields.
+ */
+export function SanctionSheet({
+  message,
+  title,
+  explanation,
+  submitLabel,
+  successMessage,
+  initialReason,
+  sendRequest,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation(undefined, { keyPrefix: "moderation.sanction" });
+  const [{ reason, isValidated }, updateValues] = useOverlayState(message?.id, {
+    reason: initialReason,
+    isValidated: false,
+  });
+  const { submitAction, isPending, error } = useModerationMutation(
+    message?.id,
+    onClose
+  );
+
+  function submitForm() {
+    updateValues({ isValidated: true });
+    if (reason) submitAction((api) => sendRequest(api, reason), successMessage);
+  }
+
+  return (
+    <Sheet
+      isOpen={Boolean(message)}
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          {isValidated && !reason && (
+            <FieldError message={t("missingReason")} />
+          )}
+          <ErrorBanner error={error} />
+          <Button
+            label={submitLabel}
+            variant="danger"
+            isBusy={isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <MessageExcerpt message={message} />
+      {children}
+      <ReasonPicker
+        label={t("reasonLabel")}
+        value={reason}
+        onChange={(nextReason) => updateValues({ reason: nextReason })}
+      />
+      <Text variant="caption" color="textMuted">
+        {explanation}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import Ban from "lucide-react-native/icons/ban";
+import Lock from "lucide-react-native/icons/lock";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import UserRoundCheck from "lucide-react-native/icons/user-round-check";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+
+import { Banner, Button, ErrorBanner } from "#components";
+import { useCurrentUser, useIsOnline, useOpenThread } from "#hooks";
+
+/** What the user can do about `member`, or the reason that there is nothing. */
+export function ProfileActions({ member, onOpenThread, onBlock, onUnblock }) {
+  const { t } = useTranslation(undefined, { keyPrefix: "safety.profile" });
+  const isOwn = useCurrentUser()?.id === member.id;
+  const isOnline = useIsOnline();
+  const { mutate, isPending, error } = useOpenThread();
+
+  if (isOwn) return <Banner icon={Lock} message={t("own")} />;
+  if (!isOnline) {
+    return <Banner tone="warning" icon={WifiOff} message={t("offline")} />;
+  }
+  if (member.is_blocked) {
+    return (
+      <Button
+        label={t("unblock")}
+        icon={UserRoundCheck}
+        variant="outline"
+        onPress={() => onUnblock(member)}
+      />
+    );
+  }
+  return (
+    <>
+      <ErrorBanner error={error} />
+      {onOpenThread && (
+        <Button
+          label={t("message")}
+          icon={MessageCircle}
+          isBusy={isPending}
+          onPress={() => mutate(member.id, { onSuccess: onOpenThread })}
+        />
+      )}
+      <Button
+        label={t("block")}
+        icon={Ban}
+        variant="danger"
+        onPress={() => onBlock(member)}
+      />
+    </>
+  );
+}

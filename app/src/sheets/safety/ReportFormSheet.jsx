@@ -1,0 +1,136 @@
+import {
+  countCodePoints,
+  MAX_REPORT_NOTE_LENGTH,
+  normalizeText,
+  REPORT_CONTEXT_SIZE,
+} from "@porchside/common";
+import Clock from "lucide-react-native/icons/clock";
+import Eye from "lucide-react-native/icons/eye";
+import Lock from "lucide-react-native/icons/lock";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  Button,
+  ErrorBanner,
+  FactList,
+  FieldError,
+  ReasonPicker,
+  Sheet,
+  TextField,
+} from "#components";
+import { DiscardDialog, ReportSentDialog } from "#dialogs";
+import { useCrisisSheet, useOverlayState, useOverlayMutation } from "#hooks";
+
+const INITIAL_VALUES = {
+  reason: null,
+  note: "",
+  isValidated: false,
+  hasOpenedCrisisSheet: false,
+  isConfirmingDiscard: false,
+};
+
+/**
+ * The report form and its acknowledgement; open while `subjectId` is set. `name`
+ * is the author's. `sendReport({reason, note})` rejects with an ApiError.
+ */
+export function ReportFormSheet({
+  subjectId,
+  title,
+  name,
+  blockableMember,
+  sendReport,
+  onClose,
+}) {
+  const { t } = useTranslation(undefined, { keyPrefix: "safety.report" });
+  const { openCrisisSheet } = useCrisisSheet();
+  const [values, updateValues] = useOverlayState(subjectId, INITIAL_VALUES);
+  // Outlives the form, which closes early when this report hides the message.
+  const [sentReport, setSentReport] = useState(null);
+  const { mutate, isPending, error } = useOverlayMutation(subjectId, {
+    mutationFn: (report) => report.sendRequest(),
+    onSuccess: (_, report) => setSentReport(report),
+  });
+  const { reason } = values;
+  const note = normalizeText(values.note);
+  const isNoteTooLong = countCodePoints(note) > MAX_REPORT_NOTE_LENGTH;
+
+  function submitReport() {
+    updateValues({ isValidated: true });
+    if (!reason || isNoteTooLong) return;
+    mutate(
+      {
+        reason,
+        blockableMember,
+        sendRequest: () => sendReport({ reason, note }),
+      },
+      { onSuccess: () => onClose() }
+    );
+    if (reason === "self_harm_risk" && !values.hasOpenedCrisisSheet) {
+      updateValues({ hasOpenedCrisisSheet: true });
+      openCrisisSheet();
+    }
+  }
+
+  function requestClose() {
+    if (note || error || isPending) updateValues({ isConfirmingDiscard: true });
+    else onClose();
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen={Boolean(subjectId)}
+        title={title}
+        onClose={requestClose}
+        footer={
+          <>
+            {values.isValidated && !reason && (
+              <FieldError message={t("missingReason")} />
+            )}
+            <ErrorBanner error={error} />
+            <Button
+              label={t(error ? "retry" : "submit")}
+              isBusy={isPending}
+              onPress={submitReport}
+            />
+          </>
+        }
+      >
+        <ReasonPicker
+          label={t("reasonLabel", { name })}
+          value={reason}
+          onChange={(nextReason) => updateValues({ reason: nextReason })}
+        />
+        <TextField
+          label={t("noteLabel")}
+          placeholder={t("notePlaceholder")}
+          value={values.note}
+          onChangeText={(text) => updateValues({ note: text })}
+          characterLimit={MAX_REPORT_NOTE_LENGTH}
+          error={
+            isNoteTooLong && t("noteTooLong", { limit: MAX_REPORT_NOTE_LENGTH })
+          }
+          multiline
+        />
+        <FactList
+          title={t("nextSteps")}
+          facts={[
+            { icon: Eye, text: t("review", { size: REPORT_CONTEXT_SIZE }) },
+            { icon: Lock, text: t("anonymity") },
+            { icon: Clock, text: t("availability") },
+          ]}
+        />
+      </Sheet>
+      <DiscardDialog
+        isOpen={values.isConfirmingDiscard}
+        onDiscard={onClose}
+        onClose={() => updateValues({ isConfirmingDiscard: false })}
+      />
+      <ReportSentDialog
+        report={sentReport}
+        onClose={() => setSentReport(null)}
+      />
+    </>
+  );
+}
