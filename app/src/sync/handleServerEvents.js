@@ -10,21 +10,31 @@ export function handleServerEvents(context) {
 
   const invalidateQueries = (queryKey) =>
     queryClient.invalidateQueries({ queryKey });
-  const createStatusHandler = (status) => (change) =>
+
+  function catchUpIfRetained(conversationId) {
+    if (windowCache.isRetained(conversationId)) history.catchUp(conversationId);
+  }
+
+  const createWithdrawalHandler = (status) => (change) => {
     receiver.receiveStatus({ ...change, status });
+    // A message that was hidden has no row to turn into the placeholder.
+    const hasRow = windowCache
+      .getWindow(change.conversation_id)
+      ?.messages.some(({ id }) => id === change.message_id);
+    if (!hasRow) catchUpIfRetained(change.conversation_id);
+  };
 
   const handlers = {
     [EVENTS.messageNew]: receiver.receiveMessage,
     [EVENTS.messageRestored](message) {
       receiver.receiveRestoration(message);
       // The event carries neither the viewer's own reactions nor the report mark.
-      if (windowCache.isRetained(message.conversation_id)) {
-        history.catchUp(message.conversation_id);
-      }
+      catchUpIfRetained(message.conversation_id);
     },
-    [EVENTS.messageRemoved]: createStatusHandler("removed"),
-    [EVENTS.messageHidden]: createStatusHandler("hidden"),
-    [EVENTS.messageDeleted]: createStatusHandler("deleted"),
+    [EVENTS.messageRemoved]: createWithdrawalHandler("removed"),
+    [EVENTS.messageHidden]: (change) =>
+      receiver.receiveStatus({ ...change, status: "hidden" }),
+    [EVENTS.messageDeleted]: createWithdrawalHandler("deleted"),
     [EVENTS.reactionChanged]: receiver.receiveReactions,
     [EVENTS.conversationRead]: ({ conversation_id, sequence_number }) =>
       lists.confirmReadCursor(conversation_id, sequence_number),

@@ -1,7 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { fillConversation, waitUntil } from "../../../dev/testing/index.js";
+import {
+  createTestMember,
+  fillConversation,
+  waitUntil,
+} from "../../../dev/testing/index.js";
 import { findQuote } from "../../src/sync/messages/messageWindow.js";
 import { startSuite } from "./support/fixtures.js";
 
@@ -174,4 +178,20 @@ test("stores the windows of the 20 latest threads only", async (t) => {
     Object.keys(device.getState("messages").windows).sort(),
     [peer.rooms.main, ...threadIds.slice(0, 20)].sort()
   );
+});
+
+test("shows the placeholder when a hidden message is removed", async (t) => {
+  const { peer, device } = await startFixture(t);
+  const roomId = peer.rooms.bipolar;
+  const message = await peer.sendMessageOrThrow(roomId, "Buy now");
+  await device.openConversation(roomId);
+  for (let index = 0; index < 3; index += 1) {
+    const reporter = await createTestMember(server);
+    await reporter.requestOrThrow("POST", `/messages/${message.id}/reports`, {
+      reason: "spam",
+    });
+  }
+  await waitUntil(() => device.getMessages(roomId).length === 0);
+  await removeMessage(message);
+  await waitUntil(() => device.getMessages(roomId)[0]?.status === "removed");
 });
