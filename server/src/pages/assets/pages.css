@@ -148,9 +148,13 @@ dl > div:last-child {
   text-align: center;
 }
 
-.button.primary,
 .pill[aria-current] {
-  background: var(--accent-gradient);
+  border-color: var(--accent);
+  background: var(--accent-surface);
+}
+
+.button.primary {
+  background: var(--accent-gradient) border-box;
   color: var(--text-on-fill);
 }
 
