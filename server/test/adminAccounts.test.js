@@ -11,7 +11,7 @@ import {
   waitUntil,
 } from "@porchside/dev/testing/index.js";
 
-import { assertCommandFails, runCommand } from "./adminCommands.js";
+import { assertCommandFails, runCommand } from "./support/adminCommands.js";
 
 const server = await startTestServer();
 after(server.close);

@@ -9,7 +9,7 @@ import {
 } from "@porchside/dev/testing/index.js";
 
 import { getServiceStatus } from "../src/controllers/diagnostics.js";
-import { assertCommandFails, runCommand } from "./adminCommands.js";
+import { assertCommandFails, runCommand } from "./support/adminCommands.js";
 
 const server = await startTestServer();
 after(server.close);

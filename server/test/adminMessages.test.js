@@ -16,7 +16,7 @@ import {
   eraseMessage,
   searchMessages,
 } from "../src/controllers/operatorMessages.js";
-import { runCommand } from "./adminCommands.js";
+import { runCommand } from "./support/adminCommands.js";
 
 const server = await startTestServer();
 after(server.close);

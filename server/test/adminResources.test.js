@@ -14,7 +14,7 @@ import {
   removeResource,
   setMeetingLink,
 } from "../src/controllers/resources.js";
-import { runCommand } from "./adminCommands.js";
+import { runCommand } from "./support/adminCommands.js";
 
 const server = await startTestServer();
 after(server.close);

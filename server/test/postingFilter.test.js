@@ -12,7 +12,7 @@ import {
   addFilteredTerm,
   removeFilteredTerm,
 } from "../src/controllers/filteredTerms.js";
-import { runCommand } from "./adminCommands.js";
+import { runCommand } from "./support/adminCommands.js";
 
 const server = await startTestServer();
 after(server.close);
