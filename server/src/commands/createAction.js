@@ -44,10 +44,11 @@ export function createAction(handleCommand) {
     const io = createSocketServer(createHttpServer(), publisherPool, logger);
     const context = await createContext(dependencies, io);
     try {
+      // Scheduling is left to the servers, so no poll is in flight at pool.end().
+      await context.jobQueue.stop();
       console.log(await handleCommand(context, ...commandArguments));
     } finally {
       await io.close();
-      await context.jobQueue.stop();
       await publisherPool.waitForQueries();
       await pool.end();
     }
