@@ -26,6 +26,14 @@ export function ComposerInput({ label, value, onSubmit, children, ...props }) {
   const { colors, dark } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
+  // Stacking the buttons widens the field and can unwrap the text, so it lasts
+  // until the field is empty.
+  const [isStacked, setIsStacked] = useState(false);
+  if (isStacked && !value) setIsStacked(false);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.height > calculateHeight(1.5 * fontScale)) setIsStacked(true);
+  }
 
   function handleKeyPress(event) {
     const { key, shiftKey, isComposing } = event.nativeEvent;
@@ -36,7 +44,7 @@ export function ComposerInput({ label, value, onSubmit, children, ...props }) {
 
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
-      <View style={styles.field}>
+      <View onLayout={handleLayout} style={styles.field}>
         {/* The placeholder of a multiline TextInput wraps instead of truncating. */}
         {!value && (
           <Text
@@ -65,7 +73,9 @@ export function ComposerInput({ label, value, onSubmit, children, ...props }) {
           {...props}
         />
       </View>
-      {children}
+      <View style={isStacked ? styles.buttonColumn : styles.buttonRow}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -88,6 +98,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineWidth: 1,
   },
   field: { flex: 1, alignSelf: "center" },
+  buttonRow: { flexDirection: "row" },
+  buttonColumn: { alignSelf: "stretch", justifyContent: "space-between" },
   placeholder: {
     position: "absolute",
     top: VERTICAL_PADDING,

@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
   },
   message: { flexShrink: 1 },
-  counter: { fontVariant: ["tabular-nums"] },
+  counter: { flexShrink: 0, fontVariant: ["tabular-nums"] },
 });

@@ -1,6 +1,6 @@
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "#components";
@@ -16,30 +16,29 @@ export function Composer({ conversation }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
+  const canPost = user?.status !== "suspended" && !conversation.is_read_only;
   useRateLimitToast();
-
-  function renderContent() {
-    if (conversation.is_read_only) {
-      return <Banner icon={Lock} title={t("title")} message={t("message")} />;
-    }
-    if (user?.status === "suspended") {
-      return <SuspensionNotice suspendedUntil={user.suspended_until} />;
-    }
-    return (
-      <DraftEditor
-        key={conversation.id}
-        conversationId={conversation.id}
-        name={conversation.title ?? conversation.member.display_name}
-      />
-    );
-  }
 
   return (
     <View
       testID="composer"
       style={[styles.bar, { paddingBottom: insets.bottom + SPACING.md }]}
     >
-      {renderContent()}
+      {canPost ? (
+        <DraftEditor
+          key={conversation.id}
+          conversationId={conversation.id}
+          name={conversation.title ?? conversation.member.display_name}
+        />
+      ) : (
+        <ScrollView alwaysBounceVertical={false}>
+          {conversation.is_read_only ? (
+            <Banner icon={Lock} title={t("title")} message={t("message")} />
+          ) : (
+            <SuspensionNotice suspendedUntil={user.suspended_until} />
+          )}
+        </ScrollView>
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Tag } from "#components";
 import { useConnectionStatus, useIsOnline } from "#hooks";
@@ -16,14 +16,17 @@ export function ConnectionNotice() {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const status = useConnectionStatus();
-  if (status !== "reconnecting" || !isFocused) return null;
   return (
-    <Tag
-      tone="warning"
-      icon={isOnline ? RefreshCw : WifiOff}
-      label={t(isOnline ? "reconnecting" : "offline")}
-      style={styles.tag}
-    />
+    <View aria-live="polite">
+      {status === "reconnecting" && isFocused && (
+        <Tag
+          tone="warning"
+          icon={isOnline ? RefreshCw : WifiOff}
+          label={t(isOnline ? "reconnecting" : "offline")}
+          style={styles.tag}
+        />
+      )}
+    </View>
   );
 }
 

@@ -1,2 +1,3 @@
+export * from "./MemberPicker.jsx";
 export * from "./RoomList.jsx";
 export * from "./ThreadList.jsx";
