@@ -3,7 +3,7 @@ import path from "node:path";
 import { describe, it } from "node:test";
 
 import { readConfig } from "../src/config.js";
-import { assertFields } from "./support/index.js";
+import { assertFields } from "./support/assertions.js";
 
 const REQUIRED_VARIABLES = {
   DATABASE_URL: "postgres://127.0.0.1/porchside",

@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import path from "node:path";
 import { after, describe, it } from "node:test";
 
+import pg from "pg";
+
 import {
   assertFields,
   createTestClient,
@@ -10,6 +12,7 @@ import {
   holdLocks,
   startServerProcess,
   startTcpProxy,
+  startTestServer,
   waitUntil,
 } from "./support/index.js";
 
@@ -92,5 +95,42 @@ describe("the server process", async () => {
     await createTestClient(proxy, token).connectSocket();
     proxy.pause();
     assertFields(await server.stop("SIGINT"), { exitCode: 0, stderr: "" });
+  });
+});
+
+describe("the broadcast connection", () => {
+  it("returns its pool slot when LISTEN fails, as on a standby server", async (test) => {
+    const { query } = pg.Client.prototype;
+    const listenProcessIds = [];
+    test.mock.method(
+      pg.Client.prototype,
+      "query",
+      function (text, ...queryArguments) {
+        const isFirstListen =
+          /^LISTEN/.test(text) && listenProcessIds.push(this.processID) === 1;
+        return query.call(
+          this,
+          isFirstListen ? "SELECT 1 / 0" : text,
+          ...queryArguments
+        );
+      }
+    );
+    const server = await startTestServer();
+    await waitUntil(async () => {
+      const { rows } = await server.pool.query(
+        "SELECT pid FROM pg_stat_activity WHERE pid = ANY($1)",
+        [listenProcessIds]
+      );
+      return rows.length === 1 && rows[0].pid === listenProcessIds[1];
+    })
+      .catch(async (error) => {
+        // A leaked client would keep server.close() from resolving.
+        await server.pool.query("SELECT pg_terminate_backend($1)", [
+          listenProcessIds[0],
+        ]);
+        throw error;
+      })
+      .finally(server.close);
+    assert.equal(listenProcessIds.length, 2);
   });
 });

@@ -8,7 +8,7 @@ import { inspect } from "node:util";
 import { REQUEST_TIMEOUT_MS } from "@porchside/common";
 
 import { createMailer } from "../src/gateways/mailer.js";
-import { assertOmits } from "./support/index.js";
+import { assertOmits } from "./support/assertions.js";
 
 const MAIL = {
   to: "private.address@example.test",

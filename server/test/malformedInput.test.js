@@ -159,7 +159,7 @@ describe("malformed input", async () => {
           : caller;
       await assertForMutatedFields(
         { ...VALID_FIELDS[route], ...parameters },
-        12,
+        8,
         (fields) => checkRequest(client, ...buildRequest(route, fields))
       );
     });

@@ -4,6 +4,7 @@ import { describe, it } from "node:test";
 
 import { MINUTE_MS } from "@porchside/common";
 
+import { disconnectRevokedSessions } from "../src/controllers/sessions.js";
 import {
   assertError,
   assertFields,
@@ -14,6 +15,7 @@ import {
   createTestClient,
   createTestMember,
   dumpTables,
+  getIds,
   getOutcome,
   requestSignInCode,
   runConcurrently,
@@ -195,15 +197,18 @@ describe("sign-in", async () => {
     );
   });
 
-  it("refuses a send on a socket whose revocation was missed", async () => {
+  it("refuses a send on a socket whose revocation was missed, and disconnects it at the next check", async () => {
     const member = await createTestMember(server);
     const socket = await member.connectSocket();
-    await server.pool.query("DELETE FROM sessions WHERE user_id = $1", [
-      member.id,
-    ]);
+    const { rows } = await server.pool.query(
+      "DELETE FROM sessions WHERE user_id = $1 RETURNING id",
+      [member.id]
+    );
     assertError(
       await socket.sendMessage(member.rooms.main, "Hello"),
       "unauthorized"
     );
+    await disconnectRevokedSessions(server.context, getIds(rows));
+    await waitUntil(() => socket.disconnected);
   });
 });

@@ -5,13 +5,24 @@ const MAX_FRAME_BYTES = 64 * 1024;
 const HANDSHAKE_TIMEOUT_MS = 30_000;
 const CLOSE_TIMEOUT_MS = 1000;
 
-// The adapter replaces a terminated LISTEN client without releasing its pool slot.
+// The adapter replaces its client after a termination or a failed LISTEN, and
+// never releases the old one, so each replacement would leak a pool slot.
 function createAdapterPool(pool) {
+  let listenClient = null;
+
+  function releaseListenClient() {
+    // The adapter's "end" listener would schedule another replacement.
+    listenClient?.removeAllListeners("end").release(true);
+    listenClient = null;
+  }
+
   return {
     query: (text, values) => pool.query(text, values),
     async connect() {
       const client = await pool.connect();
-      return client.once("end", () => client.release(true));
+      releaseListenClient();
+      listenClient = client.once("end", releaseListenClient);
+      return client;
     },
   };
 }
