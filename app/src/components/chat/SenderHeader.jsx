@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { RADII, SPACING } from "#styles";
+import { createThemedStyles, RADII, SPACING } from "#styles";
 
 import { Avatar, Tag, Text, Touchable } from "../base/index.js";
 import { AVATAR_SIZE, BUBBLE_INSET } from "./metrics.js";
@@ -12,6 +12,7 @@ import { AVATAR_SIZE, BUBBLE_INSET } from "./metrics.js";
  */
 export function SenderHeader({ sender, time, onPress }) {
   const { t } = useTranslation(undefined, { keyPrefix: "chat.message" });
+  const styles = useStyles();
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -34,12 +35,14 @@ export function SenderHeader({ sender, time, onPress }) {
           {time}
         </Text>
       </View>
-      <Avatar name={sender.display_name} size={AVATAR_SIZE} />
+      <View style={styles.avatar}>
+        <Avatar name={sender.display_name} size={AVATAR_SIZE} />
+      </View>
     </Container>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     maxWidth: "100%",
     alignSelf: "flex-start",
@@ -57,4 +60,10 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1, fontSize: 13 },
   tag: { paddingHorizontal: SPACING.sm, paddingVertical: 0 },
-});
+  // The ring separates a pastel avatar from the pastel background.
+  avatar: {
+    alignSelf: "flex-start",
+    borderRadius: RADII.pill,
+    boxShadow: `0 0 0 1.5px ${colors.surface}`,
+  },
+}));

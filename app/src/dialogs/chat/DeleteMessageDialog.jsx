@@ -1,19 +1,16 @@
-import { useMutation } from "@tanstack/react-query";
 import Trash from "lucide-react-native/icons/trash";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmDialog } from "#components";
-import { useRuntime } from "#hooks";
+import { useOverlayMutation, useRuntime } from "#hooks";
 
 /** Confirms the deletion of the member's own `message`; open while it is not null. */
 export function DeleteMessageDialog({ message, onClose }) {
   const { t } = useTranslation(undefined, { keyPrefix: "chat.deletion" });
   const { messages } = useRuntime();
-  const { mutate, reset, isPending, error } = useMutation({
+  const { mutate, isPending, error } = useOverlayMutation(message?.id, {
     mutationFn: messages.deleteMessage,
   });
-  useEffect(() => reset, [message?.id, reset]);
 
   return (
     <ConfirmDialog

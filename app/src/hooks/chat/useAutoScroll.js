@@ -15,11 +15,12 @@ export function useAutoScroll(listRef, { lastItemKey, pendingCount }) {
   const isMotionReduced = useReducedMotion();
   const [isAtLatest, setIsAtLatest] = useState(true);
   const isFollowingRef = useRef(true);
+  const isSeekingRef = useRef(false);
   const lastScrollRef = useRef({ offset: 0, contentHeight: 0, distance: 0 });
   const pendingCountRef = useRef(pendingCount);
 
   function followEnd(animated) {
-    if (isFollowingRef.current) {
+    if (isFollowingRef.current && !isSeekingRef.current) {
       listRef.current?.getNativeScrollRef().scrollToEnd({ animated });
     }
   }
@@ -52,13 +53,16 @@ export function useAutoScroll(listRef, { lastItemKey, pendingCount }) {
 
   const scrollToIndex = useCallback(
     async (index) => {
-      isFollowingRef.current = false;
+      isSeekingRef.current = true;
       await listRef.current.scrollToIndex({
         index,
         viewPosition: 0.3,
         animated: !isMotionReduced,
       });
-      isFollowingRef.current = lastScrollRef.current.distance <= END_TOLERANCE;
+      isSeekingRef.current = false;
+      const { distance } = lastScrollRef.current;
+      isFollowingRef.current = false;
+      setIsAtLatest(distance <= NEAR_END_DISTANCE);
     },
     [isMotionReduced, listRef]
   );

@@ -23,6 +23,7 @@ export function useViewportReporting(
     (device) => device.isForeground
   );
   const [seenSequenceNumber, setSeenSequenceNumber] = useState(0);
+  const [isAtStart, setIsAtStart] = useState(false);
 
   useEffect(() => {
     if (isFocused && isForeground) {
@@ -45,11 +46,12 @@ export function useViewportReporting(
     if (startIndex < PREFETCH_ROW_COUNT && !olderError) {
       runtime.messages.loadOlderMessages(conversationId);
     }
+    if ((startIndex === 0) !== isAtStart) setIsAtStart(!isAtStart);
     const newestSequenceNumber = getSequenceNumber(firstIndex + endIndex);
     if (newestSequenceNumber > seenSequenceNumber) {
       setSeenSequenceNumber(newestSequenceNumber);
     }
   }
 
-  return { seenSequenceNumber, reportViewport };
+  return { isAtStart, seenSequenceNumber, reportViewport };
 }

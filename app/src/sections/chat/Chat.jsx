@@ -39,6 +39,7 @@ export function Chat({ conversationId, isFocused, onBack, onOpenThread }) {
     entries,
     view,
     viewActions,
+    isReconnecting,
     viewerId: user?.id,
     canPost: user?.status === "active" && !conversation?.is_read_only,
     concealsPhotos: concealsAllPhotos || Boolean(conversation?.is_request),

@@ -10,26 +10,12 @@ import {
   ErrorState,
   MessageAnnouncer,
   OfflineState,
-  RequestNotice,
 } from "#components";
 import { useIsOnline, useMessageWindow, useRuntime } from "#hooks";
 import { ROOM_APPEARANCES } from "#styles";
-import { hasMessageContent } from "#utils";
 
 import { MessageList } from "./MessageList.jsx";
-
-function ThreadRequest({ chat: { conversation, viewActions }, messages }) {
-  const message = messages.findLast(hasMessageContent);
-  return (
-    <RequestNotice
-      isReported={message?.viewer_has_reported}
-      onBlock={() => viewActions.openOverlay("block", conversation.member)}
-      onReport={
-        message && (() => viewActions.openOverlay("report", message.id))
-      }
-    />
-  );
-}
+import { ThreadRequest } from "./ThreadRequest.jsx";
 
 /** The message list, or the loading, empty, error, offline or inaccessible state. */
 export function ChatBody({ chat, conversationQuery, isFocused, onBack }) {
@@ -79,13 +65,7 @@ export function ChatBody({ chat, conversationQuery, isFocused, onBack }) {
   return (
     <>
       {hasItems ? (
-        <MessageList
-          chat={chat}
-          messageWindow={messageWindow}
-          footer={
-            isRequest ? <ThreadRequest chat={chat} messages={messages} /> : null
-          }
-        />
+        <MessageList chat={chat} messageWindow={messageWindow} />
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -94,6 +74,7 @@ export function ChatBody({ chat, conversationQuery, isFocused, onBack }) {
           {renderState()}
         </ScrollView>
       )}
+      {isRequest && <ThreadRequest chat={chat} messages={messages} />}
       {isFocused && isLoaded && (
         <MessageAnnouncer latestMessage={messages.at(-1)} viewerId={viewerId} />
       )}

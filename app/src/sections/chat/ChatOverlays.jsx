@@ -1,7 +1,13 @@
 import { PhotoViewer } from "#components";
-import { DeleteMessageDialog } from "#dialogs";
+import { BlockDialog, DeleteMessageDialog } from "#dialogs";
 import { usePhotoSource, useSelectedMessage } from "#hooks";
-import { MessageActionSheet, PendingActionSheet } from "#sheets";
+import {
+  MemberProfileSheet,
+  MessageActionSheet,
+  PendingActionSheet,
+  RemoveMessageSheet,
+  ReportSheet,
+} from "#sheets";
 
 import { OriginalMessageSheet } from "./OriginalMessageSheet.jsx";
 
@@ -26,7 +32,7 @@ function MessagePhotoViewer({ chat: { conversationId, view, viewActions } }) {
 }
 
 /** The sheets, dialogs and photo viewer of a chat. Each closes with its message's visibility. */
-export function ChatOverlays({ chat }) {
+export function ChatOverlays({ chat, onBack, onOpenThread }) {
   const { conversationId, conversation, entries, view, viewActions } = chat;
   const { name: openName, subject } = view.overlay ?? {};
   const isRoom = conversation?.kind === "room";
@@ -59,6 +65,18 @@ export function ChatOverlays({ chat }) {
         onClose={createCloseHandler("pendingActions")}
       />
       <DeleteMessageDialog {...getMessageProps("delete")} />
+      <ReportSheet {...getMessageProps("report")} />
+      <RemoveMessageSheet {...getMessageProps("remove")} isReported={false} />
+      <BlockDialog
+        member={getSubject("block")}
+        onClose={createCloseHandler("block")}
+        onBlocked={isRoom ? undefined : onBack}
+      />
+      <MemberProfileSheet
+        memberId={getSubject("profile")}
+        onClose={createCloseHandler("profile")}
+        onOpenThread={isRoom ? onOpenThread : undefined}
+      />
       <OriginalMessageSheet {...getMessageProps("original")} chat={chat} />
       <MessagePhotoViewer chat={chat} />
       <PhotoViewer

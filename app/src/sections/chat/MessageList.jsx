@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { HistoryStatus, JumpButton } from "#components";
 import {
@@ -25,8 +25,8 @@ import { PendingRow } from "./PendingRow.jsx";
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
-/** The messages of `messageWindow`, oldest first, then the send queue's entries and `footer`. */
-export function MessageList({ chat, messageWindow, footer }) {
+/** The messages of `messageWindow`, oldest first, then the send queue's entries. */
+export function MessageList({ chat, messageWindow }) {
   const { t } = useTranslation(undefined, { keyPrefix: "chat.list" });
   const runtime = useRuntime();
   const listRef = useRef(null);
@@ -49,12 +49,13 @@ export function MessageList({ chat, messageWindow, footer }) {
       lastItemKey: getItemKey(items.at(-1)),
       pendingCount: entries.length,
     });
-  const { seenSequenceNumber, reportViewport } = useViewportReporting(listRef, {
-    conversationId,
-    messageWindow,
-    firstIndex,
-    isAtLatest,
-  });
+  const { isAtStart, seenSequenceNumber, reportViewport } =
+    useViewportReporting(listRef, {
+      conversationId,
+      messageWindow,
+      firstIndex,
+      isAtLatest,
+    });
   const [highlightedId, setHighlightedId] = useHighlight();
   const [dividerSequenceNumber, setDividerSequenceNumber] = useState(
     conversation.unread_count > 0 ? conversation.read_sequence_number : Infinity
@@ -115,9 +116,11 @@ export function MessageList({ chat, messageWindow, footer }) {
     );
   }
 
-  const { loadOlderMessages, catchUp } = runtime.messages;
+  const [historyError, loadHistory] = isLoaded
+    ? [messageWindow.olderError, runtime.messages.loadOlderMessages]
+    : [messageWindow.error, runtime.messages.catchUp];
   return (
-    <>
+    <View style={styles.fill}>
       <FlashList
         ref={listRef}
         role="region"
@@ -133,23 +136,22 @@ export function MessageList({ chat, messageWindow, footer }) {
           reportViewport();
         }}
         onCommitLayoutEffect={reportViewport}
-        ListHeaderComponent={
-          <HistoryStatus
-            isComplete={isLoaded && !hasOlder}
-            hasFailed={Boolean(
-              isLoaded ? messageWindow.olderError : messageWindow.error
-            )}
-            onRetry={() =>
-              (isLoaded ? loadOlderMessages : catchUp)(conversationId)
-            }
-          />
-        }
-        ListFooterComponent={footer}
         contentContainerStyle={styles.content}
       />
+      {isAtStart && (hasOlder || !isLoaded) && !chat.isReconnecting && (
+        <HistoryStatus
+          hasFailed={Boolean(historyError)}
+          onRetry={() => loadHistory(conversationId)}
+        />
+      )}
       {!isAtLatest && <JumpButton count={unseenCount} onPress={jumpToLatest} />}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // FlashList anchors on the row at the top edge. If that edge could rise above
+  // the first row, an unmeasured row of the next page would become the anchor.
+  content: { marginTop: -2, paddingBottom: SPACING.md },
+});
