@@ -1,1 +1,3 @@
-export {};
+export * from "./DismissDialog.jsx";
+export * from "./LiftSuspensionDialog.jsx";
+export * from "./UndoDialog.jsx";

@@ -7,14 +7,20 @@ import { Button, Dialog } from "#components";
 
 import { BlockDialog } from "./BlockDialog.jsx";
 
+function getOutcome(report) {
+  if (report?.isDuplicate) return "duplicate";
+  return report?.reason === "self_harm_risk" ? "selfHarm" : "standard";
+}
+
 /**
- * Acknowledges `report`, which is `{reason, blockableMember}`, and offers to block
- * that member, if any. Open while `report` is not null.
+ * Acknowledges `report`, which is `{reason, isDuplicate, blockableMember}`, and
+ * offers to block that member, if any. Open while `report` is not null.
  */
 export function ReportSentDialog({ report, onClose }) {
   const { t } = useTranslation(undefined, { keyPrefix: "safety.reportSent" });
   const [memberToBlock, setMemberToBlock] = useState(null);
   const member = report?.blockableMember;
+  const outcome = getOutcome(report);
 
   function openBlockDialog() {
     onClose();
@@ -27,10 +33,8 @@ export function ReportSentDialog({ report, onClose }) {
         isOpen={report !== null}
         icon={ShieldCheck}
         tone="success"
-        title={t("title")}
-        message={t(
-          report?.reason === "self_harm_risk" ? "selfHarmMessage" : "message"
-        )}
+        title={t(`${outcome}.title`)}
+        message={t(`${outcome}.message`)}
         onClose={onClose}
       >
         <Button label={t("done")} onPress={onClose} />

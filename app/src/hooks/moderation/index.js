@@ -1,2 +1,3 @@
 export * from "./useModerationMutation.js";
+export * from "./useModerationQueries.js";
 export * from "./useOpenReportCount.js";

@@ -9,10 +9,10 @@ import { useOverlayMutation } from "../safety/useOverlayMutation.js";
 /**
  * Returns `{submitAction, isPending, error}` for a moderator's action on
  * `subjectId`. `submitAction(sendRequest, successMessage)` passes the moderation
- * API to `sendRequest`, shows the outcome and calls `onClose`. `already_reviewed`
+ * API to `sendRequest`, shows the outcome and calls `onSuccess`. `already_reviewed`
  * is an outcome, not an error.
  */
-export function useModerationMutation(subjectId, onClose) {
+export function useModerationMutation(subjectId, onSuccess) {
   const { t } = useTranslation(undefined, { keyPrefix: "moderation" });
   const { moderation } = useApi();
   const queryClient = useQueryClient();
@@ -34,7 +34,7 @@ export function useModerationMutation(subjectId, onClose) {
   });
 
   const submitAction = (sendRequest, successMessage) =>
-    mutate({ sendRequest, successMessage }, { onSuccess: () => onClose() });
+    mutate({ sendRequest, successMessage }, { onSuccess: () => onSuccess() });
 
   return { submitAction, isPending, error };
 }

@@ -1,1 +1,3 @@
-export {};
+export * from "./ModerationViews.jsx";
+export * from "./ModeratorGuard.jsx";
+export * from "./ReportContext.jsx";

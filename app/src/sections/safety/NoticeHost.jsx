@@ -1,4 +1,15 @@
-/** Mounted beside the member stack to show moderator notices. */
+import { useNotices } from "#hooks";
+import { NoticeSheet } from "#sheets";
+
+/** Shows unread moderator notices above whichever screen is open. */
 export function NoticeHost() {
-  return null;
+  const { notices, isOpen, markNoticesRead, postponeNotices } = useNotices();
+  return (
+    <NoticeSheet
+      isOpen={isOpen}
+      notices={notices}
+      onAcknowledge={markNoticesRead}
+      onClose={postponeNotices}
+    />
+  );
 }

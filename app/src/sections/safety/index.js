@@ -1,1 +1,3 @@
+export * from "./BlockedMemberList.jsx";
 export * from "./NoticeHost.jsx";
+export * from "./ReportableConversationList.jsx";

@@ -9,8 +9,7 @@ import { SanctionSheet } from "./SanctionSheet.jsx";
 export function RemoveMessageSheet({
   message,
   isReported = false,
-  initialReason,
-  onClose,
+  ...sheetProps
 }) {
   const { t } = useTranslation(undefined, { keyPrefix: "moderation.remove" });
   return (
@@ -20,14 +19,13 @@ export function RemoveMessageSheet({
       explanation={t("explanation")}
       submitLabel={t("submit")}
       successMessage={t("success")}
-      initialReason={initialReason}
       sendRequest={(api, reason) =>
         api.removeMessage(message.id, {
           reason,
           expects_open_report: isReported,
         })
       }
-      onClose={onClose}
+      {...sheetProps}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import {
+  Banner,
   Button,
   ErrorBanner,
   FieldError,
@@ -24,6 +25,7 @@ export function SanctionSheet({
   initialReason,
   sendRequest,
   onClose,
+  onSuccess = onClose,
   children,
 }) {
   const { t } = useTranslation(undefined, { keyPrefix: "moderation.sanction" });
@@ -33,7 +35,7 @@ export function SanctionSheet({
   });
   const { submitAction, isPending, error } = useModerationMutation(
     message?.id,
-    onClose
+    onSuccess
   );
 
   function submitForm() {
@@ -68,6 +70,9 @@ export function SanctionSheet({
         value={reason}
         onChange={(nextReason) => updateValues({ reason: nextReason })}
       />
+      {reason === "self_harm_risk" && (
+        <Banner tone="warning" message={t("selfHarmGuidance")} />
+      )}
       <Text variant="caption" color="textMuted">
         {explanation}
       </Text>

@@ -1,1 +1,3 @@
 export * from "./RemoveMessageSheet.jsx";
+export * from "./SendSupportSheet.jsx";
+export * from "./SuspendAuthorSheet.jsx";

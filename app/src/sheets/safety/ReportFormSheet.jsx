@@ -32,7 +32,8 @@ const INITIAL_VALUES = {
 
 /**
  * The report form and its acknowledgement; open while `subjectId` is set. `name`
- * is the author's. `sendReport({reason, note})` rejects with an ApiError.
+ * is the author's. `sendReport({reason, note})` rejects with an ApiError, and
+ * may resolve with `{isDuplicate}`.
  */
 export function ReportFormSheet({
   subjectId,
@@ -49,7 +50,7 @@ export function ReportFormSheet({
   const [sentReport, setSentReport] = useState(null);
   const { mutate, isPending, error } = useOverlayMutation(subjectId, {
     mutationFn: (report) => report.sendRequest(),
-    onSuccess: (_, report) => setSentReport(report),
+    onSuccess: (result, report) => setSentReport({ ...report, ...result }),
   });
   const { reason } = values;
   const note = normalizeText(values.note);

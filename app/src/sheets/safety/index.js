@@ -1,2 +1,4 @@
 export * from "./MemberProfileSheet.jsx";
+export * from "./NoticeSheet.jsx";
+export * from "./ReportConversationSheet.jsx";
 export * from "./ReportSheet.jsx";

@@ -1,0 +1,45 @@
+import UserRoundCheck from "lucide-react-native/icons/user-round-check";
+import { useTranslation } from "react-i18next";
+
+import { Banner, Button, EmptyState, MemberRow, QueryList } from "#components";
+import { UnblockDialog } from "#dialogs";
+import { useBlockedMembers, useScreenOverlay } from "#hooks";
+
+/** The members whom the user has blocked, each with Unblock. */
+export function BlockedMemberList() {
+  const { t } = useTranslation(undefined, {
+    keyPrefix: "safety.blockedMembers",
+  });
+  const query = useBlockedMembers();
+  const [member, openDialog, closeDialog] = useScreenOverlay();
+  return (
+    <>
+      <QueryList
+        query={query}
+        empty={
+          <EmptyState
+            icon={UserRoundCheck}
+            title={t("empty.title")}
+            message={t("empty.message")}
+          />
+        }
+        ListHeaderComponent={<Banner message={t("introduction")} />}
+        renderItem={({ item }) => (
+          <MemberRow
+            name={item.display_name}
+            trailing={
+              <Button
+                label={t("unblock")}
+                aria-label={t("unblockName", { name: item.display_name })}
+                variant="outline"
+                isCompact
+                onPress={() => openDialog(item)}
+              />
+            }
+          />
+        )}
+      />
+      <UnblockDialog member={member} onClose={closeDialog} />
+    </>
+  );
+}
