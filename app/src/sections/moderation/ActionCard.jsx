@@ -34,7 +34,7 @@ export function ActionCard({ action, onUndo }) {
       leading={<IconTile {...APPEARANCES[kind]} size={40} />}
       title={title}
       subtitle={t("history.attribution", {
-        name: action.moderator?.display_name ?? t("history.inherited"),
+        name: action.moderator?.display_name ?? t("history.system"),
         day: formatDay(action.created_at),
         time: formatTime(action.created_at),
       })}

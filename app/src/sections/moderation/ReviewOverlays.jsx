@@ -7,6 +7,12 @@ import {
   SuspendAuthorSheet,
 } from "#sheets";
 
+// A sanction for self_harm_risk requires an explicit choice.
+function suggestReason({ reports }) {
+  return countReasons(reports).find(({ reason }) => reason !== "self_harm_risk")
+    ?.reason;
+}
+
 /**
  * The overlay for `selection`, which is `{decision, item}` or null. It stays on
  * that message whatever the queue does. `onReviewed` follows a decision that
@@ -17,7 +23,7 @@ export function ReviewOverlays({ selection, onClose, onReviewed = onClose }) {
   const getItem = (decision) =>
     decision === selection?.decision ? item : null;
   const sanctionProps = {
-    initialReason: selection && countReasons(selection.item.reports)[0].reason,
+    initialReason: selection && suggestReason(selection.item),
     onClose,
     onSuccess: onReviewed,
   };
