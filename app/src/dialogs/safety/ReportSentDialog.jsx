@@ -7,20 +7,14 @@ import { Button, Dialog } from "#components";
 
 import { BlockDialog } from "./BlockDialog.jsx";
 
-function getOutcome(report) {
-  if (report?.isDuplicate) return "duplicate";
-  return report?.reason === "self_harm_risk" ? "selfHarm" : "standard";
-}
-
 /**
- * Acknowledges `report`, which is `{reason, isDuplicate, blockableMember}`, and
- * offers to block that member, if any. Open while `report` is not null.
+ * Explains the `outcome` of `report`, and offers to block its `blockableMember`,
+ * if any. Open while `report` is not null.
  */
 export function ReportSentDialog({ report, onClose }) {
   const { t } = useTranslation(undefined, { keyPrefix: "safety.reportSent" });
   const [memberToBlock, setMemberToBlock] = useState(null);
-  const member = report?.blockableMember;
-  const outcome = getOutcome(report);
+  const { outcome = "standard", blockableMember: member } = report ?? {};
 
   function openBlockDialog() {
     onClose();
@@ -32,7 +26,7 @@ export function ReportSentDialog({ report, onClose }) {
       <Dialog
         isOpen={report !== null}
         icon={ShieldCheck}
-        tone="success"
+        tone={outcome === "unavailable" ? "info" : "success"}
         title={t(`${outcome}.title`)}
         message={t(`${outcome}.message`)}
         onClose={onClose}

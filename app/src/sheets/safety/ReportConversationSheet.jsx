@@ -10,22 +10,14 @@ export function ReportConversationSheet({ conversation, onClose }) {
     keyPrefix: "safety.reportConversation",
   });
   const { reports } = useApi();
-
-  async function sendReport(report) {
-    try {
-      await reports.reportConversation(conversation.id, report);
-    } catch (error) {
-      if (error.code !== "already_reported") throw error;
-      return { isDuplicate: true };
-    }
-  }
-
   return (
     <ReportFormSheet
       subjectId={conversation?.id}
       title={t("sheetTitle")}
       name={conversation?.display_name}
-      sendReport={sendReport}
+      sendReport={(report) =>
+        reports.reportConversation(conversation.id, report)
+      }
       onClose={onClose}
     />
   );

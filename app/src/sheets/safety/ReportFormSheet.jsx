@@ -30,10 +30,21 @@ const INITIAL_VALUES = {
   isConfirmingDiscard: false,
 };
 
+// Refusals that no retry can change.
+const OUTCOME_BY_ERROR_CODE = {
+  already_reported: "duplicate",
+  not_found: "unavailable",
+};
+
+function convertErrorToOutcome(error) {
+  if (error.code in OUTCOME_BY_ERROR_CODE)
+    return OUTCOME_BY_ERROR_CODE[error.code];
+  throw error;
+}
+
 /**
  * The report form and its acknowledgement; open while `subjectId` is set. `name`
- * is the author's. `sendReport({reason, note})` rejects with an ApiError, and
- * may resolve with `{isDuplicate}`.
+ * is the author's. `sendReport({reason, note})` rejects with an ApiError.
  */
 export function ReportFormSheet({
   subjectId,
@@ -46,27 +57,27 @@ export function ReportFormSheet({
   const { t } = useTranslation(undefined, { keyPrefix: "safety.report" });
   const { openCrisisSheet } = useCrisisSheet();
   const [values, updateValues] = useOverlayState(subjectId, INITIAL_VALUES);
-  // Outlives the form, which closes early when this report hides the message.
   const [sentReport, setSentReport] = useState(null);
   const { mutate, isPending, error } = useOverlayMutation(subjectId, {
-    mutationFn: (report) => report.sendRequest(),
-    onSuccess: (result, report) => setSentReport({ ...report, ...result }),
+    mutationFn: (report) =>
+      sendReport(report).then(
+        () => (report.reason === "self_harm_risk" ? "selfHarm" : "standard"),
+        convertErrorToOutcome
+      ),
   });
   const { reason } = values;
   const note = normalizeText(values.note);
   const isNoteTooLong = countCodePoints(note) > MAX_REPORT_NOTE_LENGTH;
 
+  function showOutcome(outcome) {
+    onClose();
+    setSentReport({ outcome, blockableMember });
+  }
+
   function submitReport() {
     updateValues({ isValidated: true });
     if (!reason || isNoteTooLong) return;
-    mutate(
-      {
-        reason,
-        blockableMember,
-        sendRequest: () => sendReport({ reason, note }),
-      },
-      { onSuccess: () => onClose() }
-    );
+    mutate({ reason, note }, { onSuccess: showOutcome });
     if (reason === "self_harm_risk" && !values.hasOpenedCrisisSheet) {
       updateValues({ hasOpenedCrisisSheet: true });
       openCrisisSheet();
