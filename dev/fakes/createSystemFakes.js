@@ -8,14 +8,15 @@ import { createEmitter } from "./createEmitter.js";
  * through which a test drives and observes the fakes.
  */
 export function createSystemFakes(presets) {
-  const openEmitter = createEmitter();
   const pushEmitter = createEmitter();
+  const openHandlers = new Set();
 
   const controls = {
     notificationPermission: "undetermined",
     permissionPromptResult: "granted",
     hasBiometrics: true,
     biometricsResult: true,
+    launchNotificationData: null,
     ...presets,
     biometricsPrompts: [],
     openedSettingsCount: 0,
@@ -24,9 +25,15 @@ export function createSystemFakes(presets) {
     // Every notification ever shown, and those that are still in the tray.
     shownNotifications: [],
     presentedNotifications: [],
-    openNotification: openEmitter.emit,
+    openNotification,
     receivePush: pushEmitter.emit,
   };
+
+  // As on a phone, a tap without a handler is retained for the next one.
+  function openNotification(data) {
+    controls.launchNotificationData = openHandlers.size === 0 ? data : null;
+    openHandlers.forEach((handler) => handler(data));
+  }
 
   async function dismissNotifications(conversationId) {
     controls.presentedNotifications = controls.presentedNotifications.filter(
@@ -49,7 +56,13 @@ export function createSystemFakes(presets) {
         controls.shownNotifications.push(notification);
         controls.presentedNotifications.push(notification);
       },
-      onOpen: openEmitter.subscribe,
+      onOpen(handler) {
+        openHandlers.add(handler);
+        if (controls.launchNotificationData) {
+          openNotification(controls.launchNotificationData);
+        }
+        return () => openHandlers.delete(handler);
+      },
       dismissNotifications,
     },
     biometrics: {

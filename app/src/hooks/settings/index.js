@@ -1,1 +1,10 @@
-export {};
+export * from "./useAccountSettings.js";
+export * from "./useAppLock.js";
+export * from "./useDataExport.js";
+export * from "./useDeleteAccountForm.js";
+export * from "./useDeviceAuthentication.js";
+export * from "./useIsAppActive.js";
+export * from "./useNotificationDismissal.js";
+export * from "./useNotificationPermission.js";
+export * from "./useNotificationPreferences.js";
+export * from "./usePushNotifications.js";

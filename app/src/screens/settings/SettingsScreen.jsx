@@ -1,9 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "#components";
+import { SettingsMenu } from "#sections";
 
 /** The Settings route. */
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }) {
   const { t } = useTranslation(undefined, { keyPrefix: "settings.settings" });
-  return <Screen title={t("title")} />;
+  return (
+    <Screen title={t("title")}>
+      <SettingsMenu onNavigate={navigation.navigate} />
+    </Screen>
+  );
 }

@@ -1,0 +1,64 @@
+import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  BaseLayer,
+  Button,
+  EmptyState,
+  Screen,
+  ScrollContent,
+} from "#components";
+import {
+  useDeviceAuthentication,
+  useIsAppActive,
+  usePreference,
+  usePushNotifications,
+} from "#hooks";
+import { showToast } from "#utils";
+
+/** Requests the phone's unlock, and disables app lock if the phone has no passcode. */
+export function LockScreen({ onUnlock }) {
+  const { t } = useTranslation(undefined, { keyPrefix: "settings.appLock" });
+  const isAppActive = useIsAppActive();
+  const [, setIsEnabled] = usePreference("isAppLockEnabled");
+  const hasPromptedRef = useRef(false);
+  // NotificationBridge is unmounted while the app is locked.
+  usePushNotifications();
+
+  function handleResult(nextResult) {
+    if (nextResult === "verified") onUnlock();
+    if (nextResult === "unavailable") {
+      setIsEnabled(false);
+      showToast(t("disabled"));
+    }
+  }
+  const { authenticate, result } = useDeviceAuthentication(
+    t("unlockPrompt"),
+    handleResult
+  );
+
+  // The prompt itself changes the app state, so it opens automatically only once.
+  useEffect(() => {
+    if (!isAppActive || hasPromptedRef.current) return;
+    hasPromptedRef.current = true;
+    authenticate();
+  }, [authenticate, isAppActive]);
+
+  return (
+    <BaseLayer>
+      <Screen title={t("appName")} isHeaderTransparent>
+        <ScrollContent>
+          <EmptyState
+            icon={LockKeyhole}
+            title={t("title")}
+            message={t(result === "failed" ? "failed" : "message")}
+            isLive
+          >
+            <Button label={t("unlock")} onPress={authenticate} />
+          </EmptyState>
+        </ScrollContent>
+      </Screen>
+    </BaseLayer>
+  );
+}
