@@ -135,13 +135,12 @@ describe("photos", async () => {
   });
 
   it("keeps a photo of noise within 2,000,000 bytes", async () => {
-    const raw = { width: 1600, height: 1600, channels: 1 };
-    const noise = createHash("shake256", { outputLength: 1600 * 1600 })
+    // This 1.2 MB PNG exceeds the limit as a JPEG of the default quality.
+    const raw = { width: 1600, height: 1600, channels: 3 };
+    const noise = createHash("shake256", { outputLength: 1600 * 1600 * 3 })
       .digest()
       .map((byte) => (byte < 128 ? 0 : 255));
-    const original = await sharp(noise, { raw })
-      .jpeg({ quality: 70 })
-      .toBuffer();
+    const original = await sharp(noise, { raw }).png().toBuffer();
     const { bytes } = await uploadAndDownload(
       await createTestMember(server),
       original
