@@ -12,10 +12,12 @@ import {
 import { Text } from "../base/index.js";
 
 const VERTICAL_PADDING = 10;
+const LINE_HEIGHT = TYPOGRAPHY.body.lineHeight;
+const MIN_STACKED_LINE_COUNT = 3;
 const MAX_LINE_COUNT = 5;
 
 const calculateHeight = (lineCount) =>
-  lineCount * TYPOGRAPHY.body.lineHeight + 2 * VERTICAL_PADDING;
+  lineCount * LINE_HEIGHT + 2 * VERTICAL_PADDING;
 
 /**
  * The growing message field, with its buttons as `children`. In a browser,
@@ -26,13 +28,18 @@ export function ComposerInput({ label, value, onSubmit, children, ...props }) {
   const { colors, dark } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
-  // Stacking the buttons widens the field and can unwrap the text, so it lasts
-  // until the field is empty.
-  const [isStacked, setIsStacked] = useState(false);
-  if (isStacked && !value) setIsStacked(false);
+  // The buttons stack beside a long text. That widens the field and can unwrap
+  // the text, so the value that stacked them must not unstack them.
+  const [stackedValue, setStackedValue] = useState(null);
+  const isStacked = stackedValue !== null;
+  if (isStacked && !value) setStackedValue(null);
 
   function handleLayout({ nativeEvent: { layout } }) {
-    if (layout.height > calculateHeight(1.5 * fontScale)) setIsStacked(true);
+    const lineCount = Math.round(
+      (layout.height - 2 * VERTICAL_PADDING) / (LINE_HEIGHT * fontScale)
+    );
+    if (lineCount >= MIN_STACKED_LINE_COUNT) setStackedValue(value);
+    else if (lineCount === 1 && value !== stackedValue) setStackedValue(null);
   }
 
   function handleKeyPress(event) {

@@ -19,7 +19,11 @@ export function CrisisPrompt({ onPress, onDismiss }) {
       dismissLabel={t("dismiss")}
       onDismiss={onDismiss}
     >
-      <Touchable onPress={onPress} style={styles.button}>
+      <Touchable
+        aria-label={`${t("title")} ${t("action")}`}
+        onPress={onPress}
+        style={styles.button}
+      >
         <Text variant="secondary">{t("title")}</Text>
         <LiveText
           variant="secondary"
