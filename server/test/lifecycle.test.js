@@ -6,6 +6,7 @@ import pg from "pg";
 
 import {
   assertFields,
+  createModerator,
   createTestClient,
   createTestMember,
   getHistory,
@@ -125,5 +126,35 @@ describe("the broadcast connection", () => {
       return rows.length === 1 && rows[0].pid === listenProcessIds[1];
     });
     assert.equal(listenProcessIds.length, 2);
+  });
+});
+
+describe("the job queue", () => {
+  it("finishes a job that a worker is fetching when the server stops", async (test) => {
+    const server = await startTestServer();
+    test.after(server.close);
+    const moderator = await createModerator(server);
+    const { pool, jobQueue } = server.context;
+    const query = pool.query.bind(pool);
+    await new Promise((resolve) => {
+      const { mock } = test.mock.method(pool, "query", async (text, values) => {
+        if (values?.[0] === "alert-moderator") {
+          mock.restore();
+          resolve(server.stop());
+          await jobQueue.enqueueJob(
+            server.pool,
+            "alert-moderator",
+            moderator.id
+          );
+        }
+        return query(text, values);
+      });
+    });
+
+    assert.match(server.mails.at(-1).subject, /urgent/);
+    const { rows } = await server.pool.query(
+      "SELECT state FROM pgboss.job WHERE name = 'alert-moderator'"
+    );
+    assert.deepEqual(rows, [{ state: "completed" }]);
   });
 });

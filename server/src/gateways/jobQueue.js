@@ -1,5 +1,7 @@
 import PgBoss from "pg-boss";
 
+import { createTaskTracker } from "../utils/taskTracker.js";
+
 export const JOB_NAMES = {
   dispatchPushes: "dispatch-pushes",
   alertModerator: "alert-moderator",
@@ -15,12 +17,12 @@ const QUEUE_OPTIONS = {
   expireInSeconds: 600,
 };
 
-function createExecutor(database) {
-  return { executeSql: (text, values) => database.query(text, values) };
-}
-
 /** Starts pg-boss. A job carries one id and no content. */
 export async function createJobQueue(pool, logger) {
+  const { trackTask, waitForTasks } = createTaskTracker();
+  const createExecutor = (database) => ({
+    executeSql: (text, values) => trackTask(database.query(text, values)),
+  });
   const boss = new PgBoss({
     db: createExecutor(pool),
     archiveCompletedAfterSeconds: 600,
@@ -47,13 +49,17 @@ export async function createJobQueue(pool, logger) {
     startWorker(name, options, handleJob) {
       return boss.work(name, options, async (jobs) => {
         try {
-          for (const job of jobs) await handleJob(job.data.id);
+          for (const job of jobs) await trackTask(handleJob(job.data.id));
         } catch (error) {
           logger.error({ err: error, job: name }, "job failed");
           throw new Error(`job ${name} failed; see the server log`);
         }
       });
     },
-    stop: () => boss.stop({ timeout: 10_000 }),
+    async stop() {
+      await boss.stop({ timeout: 10_000 });
+      // pg-boss waits neither for a job that it is fetching nor for a completion query.
+      await waitForTasks();
+    },
   };
 }

@@ -1,5 +1,3 @@
-import { setImmediate } from "node:timers/promises";
-
 import { EVENTS, MINUTE_MS } from "@porchside/common";
 
 import {
@@ -8,6 +6,7 @@ import {
 } from "../controllers/sessions.js";
 import { serializeError } from "../serializers/errors.js";
 import { RequestError } from "../utils/RequestError.js";
+import { createTaskTracker } from "../utils/taskTracker.js";
 import { createSendHandler } from "./sendHandler.js";
 
 const MAX_SOCKETS_PER_MEMBER = 10;
@@ -39,7 +38,7 @@ async function authenticateSocket(context, app, socket) {
  */
 export function mountSocketHandlers(io, app, context) {
   const handleSend = createSendHandler(context);
-  const pendingSends = new Set();
+  const { trackTask, waitForTasks } = createTaskTracker();
   let isStopping = false;
 
   io.use((socket, next) =>
@@ -49,13 +48,9 @@ export function mountSocketHandlers(io, app, context) {
     })
   );
   io.on("connection", (socket) => {
-    socket.on(EVENTS.messageSend, async (...eventArguments) => {
+    socket.on(EVENTS.messageSend, (...eventArguments) => {
       // The client repeats an unacknowledged send after it reconnects.
-      if (isStopping) return;
-      const send = handleSend(socket.data, eventArguments);
-      pendingSends.add(send);
-      await send;
-      pendingSends.delete(send);
+      if (!isStopping) trackTask(handleSend(socket.data, eventArguments));
     });
   });
 
@@ -73,8 +68,6 @@ export function mountSocketHandlers(io, app, context) {
   return async function stopSocketHandlers() {
     isStopping = true;
     clearInterval(timer);
-    await Promise.all(pendingSends);
-    // io.close() discards the acknowledgements that Engine.IO has not flushed.
-    await setImmediate();
+    await waitForTasks();
   };
 }
