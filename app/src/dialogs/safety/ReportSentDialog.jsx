@@ -34,7 +34,7 @@ export function ReportSentDialog({ report, onClose }) {
         <Button label={t("done")} onPress={onClose} />
         {member && (
           <Button
-            label={t("block", { name: member.display_name })}
+            label={t("block")}
             icon={Ban}
             variant="outline"
             onPress={openBlockDialog}

@@ -4,7 +4,6 @@ import {
   normalizeText,
   REPORT_CONTEXT_SIZE,
 } from "@porchside/common";
-import Clock from "lucide-react-native/icons/clock";
 import Eye from "lucide-react-native/icons/eye";
 import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
@@ -17,6 +16,7 @@ import {
   FieldError,
   ReasonPicker,
   Sheet,
+  Text,
   TextField,
 } from "#components";
 import { DiscardDialog, ReportSentDialog } from "#dialogs";
@@ -106,6 +106,7 @@ export function ReportFormSheet({
               isBusy={isPending}
               onPress={submitReport}
             />
+<Text variant="caption" color="textMuted" align="center">{t("availability")}</Text>
           </>
         }
       >
@@ -130,7 +131,6 @@ export function ReportFormSheet({
           facts={[
             { icon: Eye, text: t("review", { size: REPORT_CONTEXT_SIZE }) },
             { icon: Lock, text: t("anonymity") },
-            { icon: Clock, text: t("availability") },
           ]}
         />
       </Sheet>
