@@ -1,4 +1,3 @@
-import Ban from "lucide-react-native/icons/ban";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,7 +12,7 @@ import { Skeleton } from "../base/feedback/Skeleton.jsx";
 
 const AVATAR_SIZE = 80;
 
-/** The avatar, name, join month and status tags of `member`. */
+/** The avatar, name, join month and role of `member`. */
 export function ProfileSummary({ member }) {
   const { t } = useTranslation(undefined, { keyPrefix: "safety.profile" });
   return (
@@ -29,9 +28,6 @@ export function ProfileSummary({ member }) {
       </View>
       {member.role === "moderator" && (
         <Tag icon={ShieldCheck} label={t("moderator")} />
-      )}
-      {member.is_blocked && (
-        <Tag icon={Ban} tone="danger" label={t("blocked")} />
       )}
     </View>
   );

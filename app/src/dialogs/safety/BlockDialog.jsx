@@ -9,13 +9,13 @@ import { useOverlayMutation, useRuntime } from "#hooks";
 import { showToast } from "#utils";
 
 /** Confirms a block of `member`; open while it is not null. */
-export function BlockDialog({ member, onClose, onBlocked }) {
+export function BlockDialog({ member, showsToast = true, onClose, onBlocked }) {
   const { t } = useTranslation(undefined, { keyPrefix: "safety.block" });
   const { blocks } = useRuntime();
   const { mutate, isPending, error } = useOverlayMutation(member?.id, {
     mutationFn: ({ id }) => blocks.blockMember(id),
     onSuccess(_, { display_name: name }) {
-      showToast(t("success", { name }));
+      if (showsToast) showToast(t("success", { name }));
       onBlocked?.();
     },
   });

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { ViewTabs } from "#components";
 
-import { ConnectionNotice } from "../conversations/ConnectionNotice.jsx";
 import { AuditLog } from "./AuditLog.jsx";
 import { ReportQueue } from "./ReportQueue.jsx";
 import { SuspensionList } from "./SuspensionList.jsx";
@@ -22,7 +21,6 @@ export function ModerationViews({ now, onOpenContext }) {
         value={view}
         onChange={setView}
       />
-      <ConnectionNotice />
       {view === "queue" && (
         <ReportQueue now={now} onOpenContext={onOpenContext} />
       )}

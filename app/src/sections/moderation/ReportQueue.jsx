@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState, QueryList, QueueSkeleton, Text } from "#components";
 import { useModerationQueue, useScreenOverlay } from "#hooks";
 
+import { ConnectionNotice } from "../conversations/ConnectionNotice.jsx";
 import { QueueCard } from "./QueueCard.jsx";
 import { ReviewOverlays } from "./ReviewOverlays.jsx";
 
@@ -16,6 +17,7 @@ export function ReportQueue({ now, onOpenContext }) {
   const unlistedCount = (query.data?.open_count ?? 0) - items.length;
   return (
     <>
+      {query.data && <ConnectionNotice />}
       <QueryList
         query={query}
         items={items}

@@ -1,5 +1,6 @@
 import UserRoundCheck from "lucide-react-native/icons/user-round-check";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Banner, Button, EmptyState, MemberRow, QueryList } from "#components";
 import { UnblockDialog } from "#dialogs";
@@ -31,9 +32,10 @@ export function BlockedMemberList() {
               <Button
                 label={t("unblock")}
                 aria-label={t("unblockName", { name: item.display_name })}
-                variant="outline"
+                variant="text"
                 isCompact
                 onPress={() => openDialog(item)}
+                style={styles.button}
               />
             }
           />
@@ -43,3 +45,5 @@ export function BlockedMemberList() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: 0 } });

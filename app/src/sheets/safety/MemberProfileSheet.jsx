@@ -66,7 +66,11 @@ export function MemberProfileSheet({ memberId, onClose, onOpenThread }) {
           onUnblock={(memberToUnblock) => updateDialogs({ memberToUnblock })}
         />
       </Sheet>
-      <BlockDialog member={dialogs.memberToBlock} onClose={closeDialog} />
+      <BlockDialog
+        member={dialogs.memberToBlock}
+        showsToast={false}
+        onClose={closeDialog}
+      />
       <UnblockDialog member={dialogs.memberToUnblock} onClose={closeDialog} />
     </>
   );

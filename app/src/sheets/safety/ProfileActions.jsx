@@ -21,12 +21,15 @@ export function ProfileActions({ member, onOpenThread, onBlock, onUnblock }) {
   }
   if (member.is_blocked) {
     return (
-      <Button
-        label={t("unblock")}
-        icon={UserRoundCheck}
-        variant="outline"
-        onPress={() => onUnblock(member)}
-      />
+      <>
+        <Banner icon={Ban} message={t("blocked")} isLive />
+        <Button
+          label={t("unblock")}
+          icon={UserRoundCheck}
+          variant="outline"
+          onPress={() => onUnblock(member)}
+        />
+      </>
     );
   }
   return (

@@ -106,7 +106,9 @@ export function ReportFormSheet({
               isBusy={isPending}
               onPress={submitReport}
             />
-<Text variant="caption" color="textMuted" align="center">{t("availability")}</Text>
+            <Text variant="caption" color="textMuted" align="center">
+              {t("availability")}
+            </Text>
           </>
         }
       >
