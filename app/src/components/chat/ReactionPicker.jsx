@@ -37,8 +37,9 @@ export function ReactionPicker({ selectedEmojis, onToggle }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   picker: { flexDirection: "row", justifyContent: "space-between" },
   option: {
-    width: 54,
-    height: 54,
+    width: "17.5%",
+    maxWidth: 58,
+    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,

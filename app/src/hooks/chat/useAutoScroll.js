@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-const END_TOLERANCE = 2;
+const END_TOLERANCE = 3;
 // Within this distance of the end, a new item resumes automatic scrolling.
 const NEAR_END_DISTANCE = 64;
 const MAX_ANIMATED_DISTANCE = 300;

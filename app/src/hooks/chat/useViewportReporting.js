@@ -37,6 +37,8 @@ export function useViewportReporting(
     const getSequenceNumber = (index) =>
       (messages[Math.max(0, index)] ?? messages.at(-1)).sequence_number;
     const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    // The range is empty while estimated heights are replaced by measured ones.
+    if (endIndex < startIndex) return;
 
     // The margin stops catch-up from discarding a page that was just prefetched.
     runtime.messages.setViewport(conversationId, {

@@ -61,7 +61,8 @@ export function ChatBody({ chat, conversationQuery, isFocused, onBack }) {
 
   const hasItems =
     Boolean(conversation) && messages.length + entries.length > 0;
-  const isRequest = conversation?.is_request && !conversation.is_read_only;
+  const isRequest =
+    hasItems && conversation.is_request && !conversation.is_read_only;
   return (
     <>
       {hasItems ? (

@@ -66,7 +66,7 @@ export function ChatOverlays({ chat, onBack, onOpenThread }) {
       />
       <DeleteMessageDialog {...getMessageProps("delete")} />
       <ReportSheet {...getMessageProps("report")} />
-      <RemoveMessageSheet {...getMessageProps("remove")} isReported={false} />
+      <RemoveMessageSheet {...getMessageProps("remove")} />
       <BlockDialog
         member={getSubject("block")}
         onClose={createCloseHandler("block")}

@@ -101,7 +101,7 @@ export function MessageList({ chat, messageWindow }) {
       isGroupEnd: isGroupBoundary(item, next),
       onQuotePress: showOriginal,
     };
-    return isPendingItem(item) ? (
+    const row = isPendingItem(item) ? (
       <PendingRow {...rowProps} entry={item} viewActions={viewActions} />
     ) : (
       <MessageRow
@@ -114,6 +114,7 @@ export function MessageList({ chat, messageWindow }) {
         canPost={chat.canPost}
       />
     );
+    return <View style={!next && styles.lastRow}>{row}</View>;
   }
 
   const [historyError, loadHistory] = isLoaded
@@ -129,6 +130,7 @@ export function MessageList({ chat, messageWindow }) {
         keyExtractor={getItemKey}
         renderItem={renderItem}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         {...scrollProps}
         onScroll={(event) => {
@@ -153,5 +155,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   // FlashList anchors on the row at the top edge. If that edge could rise above
   // the first row, an unmeasured row of the next page would become the anchor.
-  content: { marginTop: -2, paddingBottom: SPACING.md },
+  content: { marginTop: -2, paddingBottom: 2 },
+  // FlashList ignores container padding when it aligns a short list to the bottom.
+  lastRow: { paddingBottom: SPACING.sm },
 });

@@ -25,6 +25,8 @@ export function PendingActionSheet({ entry, onClose }) {
     title: t("pending.discard"),
     icon: Trash,
     color: "danger",
+    // An upload can be aborted; an emitted message:send cannot.
+    isDisabled: entry?.status === "sending" && entry.upload_progress === null,
     onPress() {
       onClose();
       sendQueue.discardMessage(entry.client_id);
