@@ -28,7 +28,9 @@ test("shows reactions at once and live, rolls a failed one back, and offers none
   await expect(row).toContainText("Moderator");
 
   await longPress(row.getByText(body));
+  const reactionResponse = page.waitForResponse("**/reactions/hug");
   await getButton(getActionSheet(page), "Hug").click();
+  await (await reactionResponse).finished();
   await author.requestOrThrow("PUT", `/messages/${id}/reactions/hug`);
   const chip = row.getByRole("button", { name: /^Hug/ });
   await expect(chip).toHaveAccessibleName("Hug, 2 reactions");
@@ -46,8 +48,14 @@ test("shows reactions at once and live, rolls a failed one back, and offers none
   await author.requestOrThrow(
     "POST",
     `/moderation/messages/${ownMessage.id}/suspend-author`,
-    { duration: "7_days", reason: "spam", expects_open_report: false }
+    {
+      duration: "7_days",
+      reason: "spam",
+      remove_message: false,
+      expects_open_report: false,
+    }
   );
+  await getButton(page, "I’ve read this").click();
   await expect(chip).toBeDisabled();
   const sheet = await openActionSheet(row);
   await expect(sheet.getByRole("button")).toHaveText([

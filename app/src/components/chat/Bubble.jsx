@@ -8,7 +8,15 @@ import { PHOTO_WIDTH } from "./metrics.js";
 const SENDER_CORNER_RADIUS = 4;
 
 /** A message's surface: the elements `quote` and `photo`, then `text` or `children`. */
-export function Bubble({ isOwn, quote, photo, text, onLongPress, children }) {
+export function Bubble({
+  isOwn,
+  quote,
+  photo,
+  text,
+  onPress,
+  onLongPress,
+  children,
+}) {
   const styles = useStyles();
   const Surface = isOwn ? AccentGradient : View;
   return (
@@ -16,6 +24,7 @@ export function Bubble({ isOwn, quote, photo, text, onLongPress, children }) {
     <Pressable
       accessible={false}
       tabIndex={-1}
+      onPress={onPress}
       onLongPress={onLongPress}
       style={({ pressed }) => [
         styles.frame,

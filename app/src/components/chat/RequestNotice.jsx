@@ -51,7 +51,7 @@ export function RequestNotice({ isReported, onBlock, onReport }) {
 }
 
 const styles = StyleSheet.create({
-  card: { margin: SPACING.md, marginTop: SPACING.xs },
+  card: { margin: SPACING.md, marginTop: SPACING.sm },
   summary: { flexDirection: "row", gap: SPACING.md },
   texts: { flex: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },

@@ -30,6 +30,7 @@ export const PendingRow = memo(function PendingRow({
     [photoUri, services]
   );
 
+  const retryMessage = () => sendQueue.retryMessage(clientId);
   const openActions = () => viewActions.openOverlay("pendingActions", clientId);
   const quote = entry.reply_to_message_id && (
     <ReplyQuote
@@ -63,13 +64,14 @@ export const PendingRow = memo(function PendingRow({
           quote={quote}
           photo={photo}
           text={entry.body}
+          onPress={entry.status === "failed" ? retryMessage : undefined}
           onLongPress={openActions}
         />
       </BubbleLine>
       <DeliveryStatus
         entry={entry}
         isExplained={isGroupEnd}
-        onRetry={() => sendQueue.retryMessage(clientId)}
+        onRetry={retryMessage}
         onEdit={() => editEntry(entry)}
         onDiscard={() => sendQueue.discardMessage(clientId)}
       />
