@@ -1,4 +1,5 @@
 import { CRISIS_GUIDANCE, DISCLAIMER } from "@porchside/common";
+import { useFocusEffect } from "@react-navigation/native";
 import Ban from "lucide-react-native/icons/ban";
 import Bell from "lucide-react-native/icons/bell";
 import Flag from "lucide-react-native/icons/flag";
@@ -7,7 +8,7 @@ import Info from "lucide-react-native/icons/info";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import LogOut from "lucide-react-native/icons/log-out";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -35,6 +36,9 @@ export function SettingsMenu({ onNavigate }) {
   const user = useCurrentUser();
   const [theme, setTheme] = usePreference("theme");
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+
+  // A notification tap can navigate away, and the dialog would cover that screen.
+  useFocusEffect(useCallback(() => () => setIsSignOutOpen(false), []));
 
   const renderRouteRow = (routeName, { icon, tone, ...rowProps }) => (
     <ListRow
