@@ -1,10 +1,8 @@
-import { TEMPORARY_SUSPENSION_MS } from "@porchside/common";
-
 import { runTransaction } from "../gateways/database.js";
 import { findUserByKey, updateUserRole } from "../queries/operatorAccounts.js";
 import { deletePendingUser, selectModerators } from "../queries/users.js";
 import { serializeUser } from "../serializers/users.js";
-import { addMilliseconds } from "../utils/time.js";
+import { calculateSuspensionEnd } from "../utils/suspension.js";
 import { emitUserChanged, getAccount } from "./account.js";
 import { deleteAccount } from "./deletion.js";
 import { lockViewer } from "./locking.js";
@@ -48,10 +46,7 @@ export function suspendAccount(context, email, { duration, reason }) {
     const user = await suspendMember(context, transaction, {
       memberId: id,
       reason,
-      suspendedUntil:
-        duration === "permanent"
-          ? null
-          : addMilliseconds(context.clock.now(), TEMPORARY_SUSPENSION_MS),
+      suspendedUntil: calculateSuspensionEnd(duration, context.clock.now()),
     });
     await notifyModerators(context, transaction, id);
     return getAccount(context, user);

@@ -5,7 +5,7 @@ import { MESSAGE_PAGE_SIZE } from "@porchside/common";
 
 import { runTransaction } from "../gateways/database.js";
 import { lockUsers } from "../queries/locks.js";
-import { findMessage, updateRemovalTime } from "../queries/messages.js";
+import { findMessage } from "../queries/messages.js";
 import {
   findEvidence,
   selectMatchingMessages,
@@ -14,12 +14,10 @@ import { deletePhoto } from "../queries/photos.js";
 import { closeReports } from "../queries/reports.js";
 import { eraseMessageContent } from "../queries/retention.js";
 import { addDays } from "../utils/time.js";
-import { recordAction } from "./auditLog.js";
 import { lockMessageRows } from "./locking.js";
-import { changeMessageStatus } from "./messageEvents.js";
 import { notifyModerators } from "./moderatorAlerts.js";
-import { sendNotice } from "./notices.js";
 import { getUserByKey } from "./operatorAccounts.js";
+import { applyRemoval } from "./removal.js";
 
 function assertMessageFound(message, messageId) {
   if (!message) throw new Error(`no message has the id ${messageId}`);
@@ -80,20 +78,6 @@ export async function collectEvidence(context, messageId) {
   };
 }
 
-async function withdrawMessage(context, transaction, message, author, reason) {
-  await updateRemovalTime(transaction, message.id, context.clock.now());
-  if (message.status !== "deleted")
-    await changeMessageStatus(context, transaction, message, "removed");
-  const action = await recordAction(context, transaction, {
-    kind: "remove",
-    memberId: author.id,
-    messageId: message.id,
-    reason,
-  });
-  if (author.status !== "deleted")
-    await sendNotice(context, transaction, action);
-}
-
 /**
  * Removes any message, an unreported direct message included, and erases its
  * text and photo at once, so that moderators can neither read nor restore it.
@@ -113,7 +97,11 @@ export async function eraseMessage(context, messageId, reason) {
       now: clock.now(),
     });
     if (message.removed_at === null && message.body !== null)
-      await withdrawMessage(context, transaction, message, author, reason);
+      await applyRemoval(context, transaction, {
+        message,
+        actionFields: { memberId: author.id, reason },
+        notifiesAuthor: author.status !== "deleted",
+      });
     await eraseMessageContent(transaction, [messageId]);
     await notifyModerators(context, transaction, author.id);
     return message;

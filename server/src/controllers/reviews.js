@@ -1,19 +1,16 @@
-import { TEMPORARY_SUSPENSION_MS } from "@porchside/common";
-
 import { runTransaction } from "../gateways/database.js";
-import {
-  selectRecentRoomMessages,
-  updateRemovalTime,
-} from "../queries/messages.js";
+import { selectRecentRoomMessages } from "../queries/messages.js";
 import { closeReports, countReports } from "../queries/reports.js";
 import { RequestError } from "../utils/RequestError.js";
-import { addDays, addMilliseconds } from "../utils/time.js";
+import { calculateSuspensionEnd } from "../utils/suspension.js";
+import { addDays } from "../utils/time.js";
 import { recordAction } from "./auditLog.js";
 import { assertFound } from "./guards.js";
 import { lockMessageRows, lockViewerAndAuthor } from "./locking.js";
 import { changeMessageStatus } from "./messageEvents.js";
 import { notifyModerators } from "./moderatorAlerts.js";
 import { sendNotice } from "./notices.js";
+import { applyRemoval } from "./removal.js";
 import { suspendMember } from "./suspensions.js";
 
 // Without an open report, only a visible room message can be acted on.
@@ -92,23 +89,14 @@ async function keepMessage(context, transaction, review, reportStatus) {
   }
 }
 
-async function applyRemoval(context, transaction, review) {
-  const { message, actionFields, now } = review;
+async function removeReviewedMessage(
+  context,
+  transaction,
+  review,
+  notifiesAuthor
+) {
   await closeMessageReports(transaction, review, "actioned");
-  await updateRemovalTime(transaction, message.id, now);
-  // A message that its author deleted stays deleted, so that no undo republishes it.
-  if (message.status !== "deleted")
-    await changeMessageStatus(context, transaction, message, "removed");
-  return recordAction(context, transaction, {
-    ...actionFields,
-    kind: "remove",
-    messageId: message.id,
-  });
-}
-
-async function applyRemovalWithNotice(context, transaction, review) {
-  const action = await applyRemoval(context, transaction, review);
-  if (!review.isAuthorDeleted) await sendNotice(context, transaction, action);
+  await applyRemoval(context, transaction, { ...review, notifiesAuthor });
 }
 
 export function dismissReports(context, moderator, { id }) {
@@ -129,7 +117,7 @@ export function dismissReports(context, moderator, { id }) {
 
 export function removeMessage(context, moderator, input) {
   return reviewMessage(context, moderator, input, (transaction, review) =>
-    applyRemovalWithNotice(context, transaction, review)
+    removeReviewedMessage(context, transaction, review, !review.isAuthorDeleted)
   );
 }
 
@@ -140,18 +128,25 @@ export function suspendAuthor(context, moderator, input) {
     input,
     async (transaction, review) => {
       if (input.remove_message) {
-        await applyRemovalWithNotice(context, transaction, review);
+        await removeReviewedMessage(
+          context,
+          transaction,
+          review,
+          !review.isAuthorDeleted
+        );
       } else {
         await keepMessage(context, transaction, review, "actioned");
       }
       for (const message of review.otherMessages) {
-        await applyRemoval(context, transaction, { ...review, message });
+        await removeReviewedMessage(
+          context,
+          transaction,
+          { ...review, message },
+          false
+        );
       }
       if (review.isAuthorDeleted) return;
-      const suspendedUntil =
-        input.duration === "permanent"
-          ? null
-          : addMilliseconds(review.now, TEMPORARY_SUSPENSION_MS);
+      const suspendedUntil = calculateSuspensionEnd(input.duration, review.now);
       await suspendMember(context, transaction, {
         ...review.actionFields,
         suspendedUntil,
