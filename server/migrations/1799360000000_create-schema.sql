@@ -5,7 +5,7 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 -- Accounts
 
 -- agreed_at is NULL until the agreement is accepted. A deleted account keeps a
--- row without personal data, so that other members' blocks stay in force.
+-- row without personal data, so that its blocks stay in force.
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text CHECK (email = lower(email)),

@@ -213,6 +213,17 @@ describe("erasure", async () => {
     assertOmits(await dumpTables(server), ["Reporter’s words"]);
   });
 
+  it("keeps a former member's posts hidden from the members whom they blocked", async () => {
+    const [member, blocked] = await createMembers(server, 2);
+    const message = await postMessage(member);
+    await blockMember(member, blocked);
+    await deleteAccount(member);
+    await runMaintenanceAfterDays(server, 1);
+    assert.equal(await isErasureComplete(member), true);
+    const { status } = await blocked.request("GET", `/messages/${message.id}`);
+    assert.equal(status, 404);
+  });
+
   it("finishes an interrupted run when it is repeated, also concurrently", async ({
     mock,
   }) => {

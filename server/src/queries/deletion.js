@@ -64,12 +64,14 @@ export function selectAffectedMessages(transaction, userId) {
   );
 }
 
-/** Deletes or unlinks the personal rows of `userId`. Returns the deleted reactions. */
+/**
+ * Deletes or unlinks the personal rows of `userId`, and returns the deleted reactions.
+ * Blocks stay: lifting one would show the blocked member which posts were hidden.
+ */
 export function deletePersonalRows(transaction, userId) {
   return queryRows(
     transaction,
-    `WITH deleted_blocks AS (DELETE FROM blocks WHERE blocker_id = $1),
-       deleted_cursors AS (DELETE FROM read_cursors WHERE user_id = $1),
+    `WITH deleted_cursors AS (DELETE FROM read_cursors WHERE user_id = $1),
        deleted_notices AS (DELETE FROM notices WHERE user_id = $1),
        deleted_preferences AS (DELETE FROM notification_preferences WHERE user_id = $1),
        unlinked_reports AS (UPDATE reports SET reporter_id = NULL WHERE reporter_id = $1),
