@@ -4,6 +4,7 @@ export * from "./ChatSkeleton.jsx";
 export * from "./DeliveryStatus.jsx";
 export * from "./HistoryStatus.jsx";
 export * from "./JumpButton.jsx";
+export * from "./ListCell.jsx";
 export * from "./MessageAnnouncer.jsx";
 export * from "./MessageCaption.jsx";
 export * from "./MessagePhoto.jsx";

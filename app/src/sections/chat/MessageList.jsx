@@ -3,7 +3,7 @@ import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { HistoryStatus, JumpButton } from "#components";
+import { HistoryStatus, JumpButton, ListCell } from "#components";
 import {
   useAutoScroll,
   useHighlight,
@@ -129,6 +129,7 @@ export function MessageList({ chat, messageWindow }) {
         data={items}
         keyExtractor={getItemKey}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
