@@ -135,6 +135,7 @@ describe("erasure", async () => {
     assert.deepEqual(
       tableNames.filter((name) => tables[name].join().includes(member.id)),
       [
+        "blocks",
         "conversations",
         "deletion_requests",
         "messages",
