@@ -13,12 +13,24 @@ import {
 
 import { Logo } from "../artwork/Logo.jsx";
 import { IconButton } from "../buttons/IconButton.jsx";
+import { Touchable } from "../buttons/Touchable.jsx";
 import { Text } from "../display/Text.jsx";
 
 const MAX_FULL_SIZE_TITLE_LENGTH = 15;
 
-/** The rounded header. Its right padding reserves the 988 button's space. */
-export function Header({ title, subtitle, onBack, action, isTransparent }) {
+/**
+ * The rounded header. Its right padding reserves the 988 button's space. With
+ * `onTitlePress`, a button named `titleActionLabel` covers the titles.
+ */
+export function Header({
+  title,
+  subtitle,
+  onBack,
+  onTitlePress,
+  titleActionLabel,
+  action,
+  isTransparent,
+}) {
   const { t } = useTranslation(undefined, { keyPrefix: "base" });
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -56,6 +68,17 @@ export function Header({ title, subtitle, onBack, action, isTransparent }) {
               {subtitle}
             </Text>
           )}
+          {onTitlePress && (
+            <Touchable
+              aria-label={titleActionLabel}
+              onPress={onTitlePress}
+              style={styles.titleButton}
+            >
+              {({ pressed }) =>
+                pressed && <View style={styles.pressedOverlay} />
+              }
+            </Touchable>
+          )}
         </View>
         {action}
       </View>
@@ -80,6 +103,8 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     paddingRight: SIZES.crisisButton + SPACING.lg + SPACING.xs,
   },
   logo: { paddingHorizontal: 10 },
-  titles: { flex: 1 },
+  titles: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: "center" },
+  titleButton: { position: "absolute", inset: 0, borderRadius: RADII.control },
+  pressedOverlay: { flex: 1, opacity: 0.5, backgroundColor: colors.surface },
   longTitle: { fontSize: 17, lineHeight: 22 },
 }));

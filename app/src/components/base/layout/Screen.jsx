@@ -10,15 +10,13 @@ import { Header } from "./Header.jsx";
 
 /**
  * The frame of a screen: artwork, centered column and header. The header shows
- * a back button with `onBack` and the logo without.
+ * a back button with `onBack` and the logo without. Other props go to Header.
  */
 export function Screen({
-  title,
-  subtitle,
-  onBack,
   headerAction,
   isHeaderTransparent,
   children,
+  ...headerProps
 }) {
   const styles = useStyles();
   // The tab navigator draws one background behind its screens and its bar.
@@ -28,11 +26,9 @@ export function Screen({
       {hasBackground && <WaveBackground />}
       <Column style={styles.fill}>
         <Header
-          title={title}
-          subtitle={subtitle}
-          onBack={onBack}
           action={headerAction}
           isTransparent={isHeaderTransparent}
+          {...headerProps}
         />
         {children}
       </Column>
