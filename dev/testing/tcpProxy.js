@@ -2,20 +2,23 @@ import { once } from "node:events";
 import net from "node:net";
 
 /**
- * Starts a loopback TCP proxy to `server`, so that a test can break the network
- * of one client, WebSockets included, while other clients stay connected.
+ * Starts a loopback TCP proxy to `server.url` (HTTP, PostgreSQL or SMTP), so that
+ * a test can break the network of one client while other clients stay connected.
  */
 export async function startTcpProxy(server) {
   const sockets = new Set();
+  const droppedSockets = new WeakSet();
   let state = "connected";
 
   function forwardData(source, destination) {
     sockets.add(source);
-    source.on("data", (chunk) => destination.write(chunk));
-    source.on("error", () => destination.destroy());
+    const getDestination = () =>
+      droppedSockets.has(source) ? null : destination;
+    source.on("data", (chunk) => getDestination()?.write(chunk));
+    source.on("error", () => getDestination()?.destroy());
     source.on("close", () => {
       sockets.delete(source);
-      destination.end();
+      getDestination()?.end();
     });
     if (state === "paused") source.pause();
   }
@@ -38,9 +41,16 @@ export async function startTcpProxy(server) {
     for (const socket of sockets) socket.destroy();
   }
 
+  const url = new URL(server.url);
+  url.host = `127.0.0.1:${proxyServer.address().port}`;
+
   return {
-    url: `http://127.0.0.1:${proxyServer.address().port}`,
+    url: url.href.replace(/\/$/, ""),
     disconnect,
+    /** Discards all further data and closures of the open connections, as a failover does. */
+    dropPackets() {
+      for (const socket of sockets) droppedSockets.add(socket);
+    },
     /** Keeps connections open but holds their data back until resume(). */
     pause() {
       state = "paused";

@@ -5,21 +5,32 @@ import pg from "pg";
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, "../../migrations");
 
-// SQLSTATE classes: connection, rollback, resources, operator intervention.
-const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
+// Below the app's request timeout, so that a silent database gives a 503.
+const DATABASE_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUTS = {
+  query_timeout: DATABASE_TIMEOUT_MS,
+  // Ends the backend of an abandoned query that is waiting for a lock.
+  lock_timeout: DATABASE_TIMEOUT_MS,
+};
+
+// SQLSTATE classes: connection, rollback, resources, operator intervention; and lock_timeout.
+const TRANSIENT_SQLSTATE = /^(08|40|53|57|55P03)/;
 // pg gives these client-side failures no code.
 const CONNECTION_FAILURE =
-  /^(Connection terminated|timeout exceeded)|not queryable$/;
+  /^(Connection terminated|timeout exceeded|Query read timeout)|not queryable$/;
 
 const statementNames = new Map();
 
-export function createPool(databaseUrl, logger) {
+export function createPool(databaseUrl, logger, timeouts = QUERY_TIMEOUTS) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.DATE, String);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
+    // Frees the locks of an unreachable process before other processes time out.
+    idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS / 2,
+    ...timeouts,
     types,
   });
   // An "error" event without a listener ends the process. A checked-out client
@@ -31,6 +42,16 @@ export function createPool(databaseUrl, logger) {
   });
   pool.on("error", () => {});
   return pool;
+}
+
+/** Runs `callback(untimedPool)` on a temporary pool whose queries have no timeout. */
+export async function runWithUntimedPool(pool, logger, callback) {
+  const untimedPool = createPool(pool.options.connectionString, logger, {});
+  try {
+    return await callback(untimedPool);
+  } finally {
+    await untimedPool.end();
+  }
 }
 
 async function connectAtStartup(pool) {
@@ -45,8 +66,7 @@ async function connectAtStartup(pool) {
   }
 }
 
-/** Applies pending migrations. Concurrent callers wait for each other. */
-export async function migrateDatabase(pool, logger) {
+async function applyMigrations(pool, logger) {
   const client = await connectAtStartup(pool);
   try {
     await runner({
@@ -61,6 +81,13 @@ export async function migrateDatabase(pool, logger) {
   } finally {
     client.release();
   }
+}
+
+/** Applies pending migrations. Concurrent callers wait for each other. */
+export function migrateDatabase(pool, logger) {
+  return runWithUntimedPool(pool, logger, (untimedPool) =>
+    applyMigrations(untimedPool, logger)
+  );
 }
 
 /** Runs the constant SQL `text` as a prepared statement and returns its rows. */
@@ -81,6 +108,13 @@ export async function queryRow(database, text, values) {
   return rows[0];
 }
 
+// release(error) destroys the connection, which also rolls back.
+async function rollBackTransaction(client, error) {
+  // ROLLBACK would wait behind a query that timed out.
+  if (CONNECTION_FAILURE.test(error.message)) return client.release(error);
+  await client.query("ROLLBACK").then(() => client.release(), client.release);
+}
+
 /**
  * Commits `callback(transaction)`, or rolls back when it rejects. Functions
  * passed to `transaction.afterCommit` run only after a successful commit.
@@ -97,8 +131,7 @@ export async function runTransaction(pool, callback) {
     });
     await client.query("COMMIT");
   } catch (error) {
-    // release(rollbackError) destroys the connection instead of reusing it.
-    await client.query("ROLLBACK").then(() => client.release(), client.release);
+    await rollBackTransaction(client, error);
     throw error;
   }
   client.release();

@@ -17,6 +17,20 @@ const QUEUE_OPTIONS = {
   expireInSeconds: 600,
 };
 
+// Concurrent createQueue calls deadlock, so processes that start together take a lock.
+async function createQueues(boss, pool) {
+  const client = await pool.connect();
+  try {
+    await client.query("SELECT pg_advisory_lock(hashtext('create_queues'))");
+    for (const name of Object.values(JOB_NAMES)) {
+      await boss.createQueue(name, QUEUE_OPTIONS);
+    }
+  } finally {
+    // Closing the connection releases the lock.
+    client.release(true);
+  }
+}
+
 /** Starts pg-boss. A job carries one id and no content. */
 export async function createJobQueue(pool, logger) {
   const { trackTask, waitForTasks } = createTaskTracker();
@@ -30,9 +44,7 @@ export async function createJobQueue(pool, logger) {
   });
   boss.on("error", (error) => logger.error({ err: error }, "job queue failed"));
   await boss.start();
-  for (const name of Object.values(JOB_NAMES)) {
-    await boss.createQueue(name, QUEUE_OPTIONS);
-  }
+  await createQueues(boss, pool);
 
   return {
     /** With a transaction as `database`, the job commits or rolls back with it. */

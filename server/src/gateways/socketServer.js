@@ -1,40 +1,25 @@
 import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 
+import { createAdapterPool } from "./adapterPool.js";
+
 const MAX_FRAME_BYTES = 64 * 1024;
 const HANDSHAKE_TIMEOUT_MS = 30_000;
 const CLOSE_TIMEOUT_MS = 1000;
 
-// The adapter replaces its client after a termination or a failed LISTEN, and
-// never releases the old one, so each replacement would leak a pool slot.
-function createAdapterPool(pool) {
-  let listenClient = null;
-
-  function releaseListenClient() {
-    // The adapter's "end" listener would schedule another replacement.
-    listenClient?.removeAllListeners("end").release(true);
-    listenClient = null;
-  }
-
-  return {
-    query: (text, values) => pool.query(text, values),
-    async connect() {
-      const client = await pool.connect();
-      releaseListenClient();
-      listenClient = client.once("end", releaseListenClient);
-      return client;
-    },
-  };
-}
-
 /** Attaches Socket.IO to `httpServer`, linked to other processes through PostgreSQL. */
 export function createSocketServer(httpServer, pool, logger) {
+  // Sockets that predate a LISTEN have missed events. Clients reconnect and catch up.
+  const adapterPool = createAdapterPool(pool, logger, () =>
+    io.sockets.sockets.forEach((socket) => socket.conn.close())
+  );
+  httpServer.once("close", adapterPool.end);
   const io = new Server(httpServer, {
     transports: ["websocket"],
     serveClient: false,
     maxHttpBufferSize: MAX_FRAME_BYTES,
     connectTimeout: HANDSHAKE_TIMEOUT_MS,
-    adapter: createAdapter(createAdapterPool(pool), {
+    adapter: createAdapter(adapterPool, {
       errorHandler: (error) => logger.warn(error, "broadcast failed"),
     }),
   });
