@@ -1,3 +1,5 @@
+import configPlugins from "expo/config-plugins.js";
+
 const ACCENT_COLOR = "#5436dd";
 const APPLICATION_ID = "org.porchside.app";
 
@@ -37,6 +39,13 @@ const privacyManifests = {
   })),
 };
 
+// expo-notifications adds this entitlement, but every notification here is local.
+const removePushEntitlement = (config) =>
+  configPlugins.withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults["aps-environment"];
+    return modConfig;
+  });
+
 /** The Expo config. `assetDirectory` is relative to the Expo project's root. */
 export const createAppConfig = (assetDirectory) => ({
   name: "Porchside",
@@ -61,14 +70,19 @@ export const createAppConfig = (assetDirectory) => ({
       backgroundColor: ACCENT_COLOR,
     },
     // The project template and the libraries declare these; nothing uses them.
+    // DETECT_SCREEN_CAPTURE must stay: from Android 14, expo-screen-capture
+    // registers a callback at start that throws without it.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_IMAGES",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "com.google.android.c2dm.permission.RECEIVE",
     ],
   },
   plugins: [
+    // Mods run in reverse order, so this one runs last.
+    removePushEntitlement,
     "expo-background-task",
     [
       "expo-image-picker",

@@ -19,6 +19,7 @@ export function createSystemFakes(presets) {
     launchNotificationData: null,
     ...presets,
     biometricsPrompts: [],
+    isPreviewHidden: false,
     openedSettingsCount: 0,
     pushRegistration: null,
     receivedPushes: [],
@@ -64,6 +65,11 @@ export function createSystemFakes(presets) {
         return () => openHandlers.delete(handler);
       },
       dismissNotifications,
+    },
+    appSwitcher: {
+      async setPreviewHidden(isHidden) {
+        controls.isPreviewHidden = isHidden;
+      },
     },
     biometrics: {
       isAvailable: async () => controls.hasBiometrics,

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from "@porchside/common";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
+import { ignoreError } from "../../utils/data/tasks.js";
 import { usePreference, useServices, useSession } from "../runtime/index.js";
 
 export const APP_LOCK_TIMEOUT_MINUTES = 5;
@@ -16,7 +17,7 @@ function hasTimedOut(inactiveSinceMs) {
  * and after the timeout, in which case `onBeforeLock` runs first.
  */
 export function useAppLock(onBeforeLock) {
-  const { appState } = useServices();
+  const { appState, appSwitcher } = useServices();
   const isSignedIn = useSession().status === "signed_in";
   const [isEnabled] = usePreference("isAppLockEnabled");
   const [isVerified, setIsVerified] = useState(false);
@@ -38,6 +39,16 @@ export function useAppLock(onBeforeLock) {
     () => appState.subscribe((state) => handleAppState(state)),
     [appState]
   );
+
+  // Android can destroy the activity and keep the JavaScript runtime. The cleanup
+  // then rejects, but it lets the next mount hide the new activity's preview.
+  useEffect(() => {
+    if (!isEnabled) return;
+    appSwitcher.setPreviewHidden(true);
+    return () => {
+      appSwitcher.setPreviewHidden(false).catch(ignoreError);
+    };
+  }, [appSwitcher, isEnabled]);
 
   return {
     isEnabled,

@@ -1,4 +1,5 @@
 import { API_URL } from "./apiUrl.js";
+import { appSwitcher } from "./appSwitcher.js";
 import { biometrics } from "./biometrics.js";
 import { createPhotos } from "./createPhotos.js";
 import { createPortableServices } from "./createPortableServices.js";
@@ -16,6 +17,7 @@ export function createDeviceServices() {
   Promise.allSettled([deleteTemporaryFiles(), registerNotificationTask()]);
   return {
     ...createPortableServices(API_URL),
+    appSwitcher,
     biometrics,
     createPushGateway,
     notifications,
