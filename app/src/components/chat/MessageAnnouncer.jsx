@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 
-import { formatMessagePreview } from "#utils";
+import { announceText, formatMessagePreview } from "#utils";
 
 /**
  * Announces each `latestMessage` from another member that arrives after the
@@ -25,7 +25,7 @@ export function MessageAnnouncer({ latestMessage, viewerId }) {
   useEffect(() => {
     if (announcement && sequenceNumber > announcedSequenceNumberRef.current) {
       announcedSequenceNumberRef.current = sequenceNumber;
-      AccessibilityInfo.announceForAccessibility(announcement);
+      announceText(announcement);
     }
   }, [announcement, sequenceNumber]);
 

@@ -70,6 +70,7 @@ export function ComposerInput({ label, value, onSubmit, children, ...props }) {
           autoComplete="off"
           keyboardAppearance={dark ? "dark" : "light"}
           cursorColor={colors.accent}
+          selectionColor={Platform.select({ ios: colors.accent })}
           onKeyPress={Platform.select({ web: handleKeyPress })}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

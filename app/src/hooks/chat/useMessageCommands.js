@@ -15,6 +15,7 @@ export function useMessageCommands() {
       try {
         await messages.toggleReaction(message, emoji);
       } catch (error) {
+        if (error.code === "session_ended") return;
         showToast(t("reactions.failed", { cause: getErrorMessage(error) }));
       }
     },

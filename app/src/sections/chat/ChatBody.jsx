@@ -11,7 +11,12 @@ import {
   MessageAnnouncer,
   OfflineState,
 } from "#components";
-import { useIsOnline, useMessageWindow, useRuntime } from "#hooks";
+import {
+  useIsAppActive,
+  useIsOnline,
+  useMessageWindow,
+  useRuntime,
+} from "#hooks";
 import { ROOM_APPEARANCES } from "#styles";
 
 import { MessageList } from "./MessageList.jsx";
@@ -22,6 +27,7 @@ export function ChatBody({ chat, conversationQuery, isFocused, onBack }) {
   const { t } = useTranslation(undefined, { keyPrefix: "chat" });
   const runtime = useRuntime();
   const isOnline = useIsOnline();
+  const isAppActive = useIsAppActive();
   const { conversationId, conversation, entries, viewerId } = chat;
   const messageWindow = useMessageWindow(conversationId);
   const { messages, isLoaded } = messageWindow;
@@ -76,7 +82,7 @@ export function ChatBody({ chat, conversationQuery, isFocused, onBack }) {
         </ScrollView>
       )}
       {isRequest && <ThreadRequest chat={chat} messages={messages} />}
-      {isFocused && isLoaded && (
+      {isFocused && isAppActive && isLoaded && (
         <MessageAnnouncer latestMessage={messages.at(-1)} viewerId={viewerId} />
       )}
     </>

@@ -4,7 +4,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "#components";
-import { useCurrentUser, useRateLimitToast } from "#hooks";
+import { useCurrentUser, useToastOffset } from "#hooks";
 import { createThemedStyles, RADII, SPACING } from "#styles";
 
 import { DraftEditor } from "./DraftEditor.jsx";
@@ -17,11 +17,12 @@ export function Composer({ conversation }) {
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
   const canPost = user?.status !== "suspended" && !conversation.is_read_only;
-  useRateLimitToast();
+  const handleLayout = useToastOffset();
 
   return (
     <View
       testID="composer"
+      onLayout={handleLayout}
       style={[styles.bar, { paddingBottom: insets.bottom + SPACING.md }]}
     >
       {canPost ? (

@@ -4,8 +4,10 @@ import { useEffect } from "react";
 import {
   useNotificationDismissal,
   usePushNotifications,
+  useRateLimitToast,
   useServices,
 } from "#hooks";
+import { dismissToast } from "#utils";
 
 async function requestInitialPermission(notifications) {
   if ((await notifications.getPermission()) === "undetermined") {
@@ -27,14 +29,19 @@ function openConversation(navigation, conversationId) {
 }
 
 /**
- * Connects notifications to the app. Render it after the member stack: `onOpen`
- * delivers the launch tap synchronously, so the navigator's effects must run first.
+ * Connects a session's notifications and toasts to the app. Render it after the
+ * member stack: `onOpen` delivers the launch tap synchronously, so the
+ * navigator's effects must run first.
  */
 export function NotificationBridge() {
   const navigation = useNavigation();
   const { notifications } = useServices();
   usePushNotifications();
   useNotificationDismissal();
+  useRateLimitToast();
+
+  // A toast can name a member, so it must not outlast the session.
+  useEffect(() => dismissToast, []);
 
   useEffect(() => {
     requestInitialPermission(notifications);

@@ -16,6 +16,8 @@ export function getFocusedElement() {
 
 /** Moves keyboard or screen reader focus into the host `element`. */
 export function focusElement(element) {
+  // React Native logs an error for an accessibility event on a removed view.
+  if (!element.isConnected) return;
   if (Platform.OS !== "web") {
     AccessibilityInfo.sendAccessibilityEvent(element, "focus");
   } else if (!element.contains(document.activeElement)) {

@@ -1,3 +1,4 @@
+export * from "./announceText.js";
 export * from "./contactUrl.js";
 export * from "./dates.js";
 export * from "./dismissKey.js";

@@ -5,25 +5,29 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { createThemedStyles, RADII, SIZES, SPACING } from "#styles";
-import { toastStore } from "#utils";
+import { dismissToast, toastStore } from "#utils";
 
 import { LiveText } from "./LiveText.jsx";
 
 const BASE_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 50;
-// Clears the tab bar and the composer.
-const BOTTOM_OFFSET = 96;
+// Clears the tab bar and a sheet's footer.
+const MIN_BOTTOM_OFFSET = 96;
 
 /** Shows the toast of showToast above the composer and the keyboard. */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { toast } = useStore(toastStore);
+  const { toast, composerHeight } = useStore(toastStore);
+  const bottom = Math.max(
+    insets.bottom + MIN_BOTTOM_OFFSET,
+    composerHeight + SPACING.lg
+  );
 
   useEffect(() => {
     if (!toast) return;
     const timeoutId = setTimeout(
-      () => toastStore.setState({ toast: null }),
+      dismissToast,
       BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS
     );
     return () => clearTimeout(timeoutId);
@@ -32,7 +36,7 @@ export function ToastHost() {
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.host, { bottom }]}
     >
       {toast && (
         <Animated.View

@@ -1,5 +1,5 @@
 import { useContext } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,6 +9,7 @@ import { IconTile } from "../display/IconTile.jsx";
 import { Text } from "../display/Text.jsx";
 import { Overlay } from "./Overlay.jsx";
 import { OverlayProgressContext } from "./OverlayFrame.jsx";
+import { OverlayScrollView } from "./OverlayScrollView.jsx";
 import { Scrim } from "./Scrim.jsx";
 
 function DialogPanel({ icon, tone, title, message, children }) {
@@ -27,11 +28,7 @@ function DialogPanel({ icon, tone, title, message, children }) {
         zoomStyle,
       ]}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
+      <OverlayScrollView contentContainerStyle={styles.content}>
         <View style={styles.summary}>
           {icon && (
             <View style={styles.icon}>
@@ -48,7 +45,7 @@ function DialogPanel({ icon, tone, title, message, children }) {
           )}
         </View>
         {children}
-      </ScrollView>
+      </OverlayScrollView>
     </Animated.View>
   );
 }

@@ -17,6 +17,8 @@ export function Scrim({ onPress, justifyContent, children }) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the safe area that `children` pad.
+      keyboardVerticalOffset={-insets.bottom}
       style={[
         styles.area,
         { justifyContent, paddingTop: insets.top + SIZES.header },

@@ -1,7 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   useAnimatedStyle,
@@ -14,9 +14,11 @@ import { scheduleOnRN } from "react-native-worklets";
 import { createThemedStyles, RADII, SIZES, SPACING, SPRING } from "#styles";
 
 import { IconButton } from "../buttons/IconButton.jsx";
+import { Touchable } from "../buttons/Touchable.jsx";
 import { Text } from "../display/Text.jsx";
 import { Overlay } from "./Overlay.jsx";
 import { OverlayProgressContext } from "./OverlayFrame.jsx";
+import { OverlayScrollView } from "./OverlayScrollView.jsx";
 import { Scrim } from "./Scrim.jsx";
 
 const DISMISS_DISTANCE = 80;
@@ -63,7 +65,18 @@ function SheetPanel({ title, footer, onClose, children }) {
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
-          <View style={styles.handle} />
+          {title ? (
+            <View style={styles.handle} />
+          ) : (
+            // Switch and voice control can neither drag nor reach the scrim.
+            <Touchable
+              aria-label={t("close")}
+              onPress={onClose}
+              style={styles.handleButton}
+            >
+              <View style={styles.handle} />
+            </Touchable>
+          )}
           {Boolean(title) && (
             <View style={styles.titleRow}>
               <Text
@@ -79,13 +92,9 @@ function SheetPanel({ title, footer, onClose, children }) {
           )}
         </View>
       </GestureDetector>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
+      <OverlayScrollView contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </OverlayScrollView>
       {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </Animated.View>
   );
@@ -130,6 +139,13 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     marginVertical: SPACING.md,
     borderRadius: RADII.pill,
     backgroundColor: colors.divider,
+  },
+  handleButton: {
+    height: SIZES.touchTarget,
+    alignSelf: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.control,
   },
   titleRow: {
     flexDirection: "row",
