@@ -5,6 +5,7 @@ import { createConnection } from "./connection/createConnection.js";
 import { watchDevice } from "./connection/watchDevice.js";
 import { createLists } from "./conversations/createLists.js";
 import { createReadCursors } from "./conversations/createReadCursors.js";
+import { createUnsentThreads } from "./conversations/createUnsentThreads.js";
 import { createBlocks } from "./createBlocks.js";
 import { createQueryClient } from "./createQueryClient.js";
 import { createSynchronizer } from "./createSynchronizer.js";
@@ -50,6 +51,7 @@ export function createRuntime(services) {
   context.changeLog = createChangeLog(context);
   context.windowCache = createWindowCache(context);
   context.quotes = createQuotes(context);
+  context.unsentThreads = createUnsentThreads(context);
   context.lists = createLists(context);
   context.readCursors = createReadCursors(context);
   context.sendQueue = createSendQueue(context, (message) =>
@@ -73,7 +75,7 @@ export function createRuntime(services) {
       handleServerEvents(context),
       context.synchronizer.start(),
       context.connection.start(),
-      context.lists.cancelRefresh,
+      context.lists.start(),
       context.changeLog.clear,
     ]);
   }

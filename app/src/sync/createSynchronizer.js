@@ -64,6 +64,17 @@ export function createSynchronizer(context) {
     ]);
   }
 
+  // A block by the other member has no event; its thread only leaves the list.
+  function catchUpUnlistedWindows() {
+    return catchUpWindows(
+      windowCache.getConversationIds().filter((conversationId) => {
+        if (conversationId === getOpenConversationId()) return false;
+        const conversation = lists.findConversation(conversationId);
+        return !conversation || conversation.is_placeholder;
+      })
+    );
+  }
+
   /** Refetches everything that events keep current, and repeats after a failure. */
   async function synchronize() {
     retryTimer.cancel();
@@ -88,7 +99,7 @@ export function createSynchronizer(context) {
     if (!isForeground) memberStorage.flush();
     else if (canRefresh()) {
       session.refreshUser().catch(ignoreError);
-      refreshConversations([]).catch(ignoreError);
+      refreshConversations([]).then(catchUpUnlistedWindows).catch(ignoreError);
     }
   }
 

@@ -8,6 +8,7 @@ import {
 } from "../../../dev/testing/index.js";
 import { findQuote } from "../../src/sync/messages/messageWindow.js";
 import { startSuite } from "./support/fixtures.js";
+import { dropPacket } from "./support/startFaultTransport.js";
 
 const { server, startFixture, removeMessage } = await startSuite();
 const insertMessages = (conversationId, sender, count) =>
@@ -133,6 +134,24 @@ test("postpones a catch-up of more than 20 pages until the member scrolls back",
   setViewport(threadId, { oldestSequenceNumber, isAtLatest: true });
   await waitUntil(() => device.getBodies(threadId).at(-1) === "Message 1001");
   assert.equal(device.getMessages(threadId).length, 1000);
+});
+
+test("runs a postponed catch-up when the member leaves the conversation", async (t) => {
+  const { peer, threadId, device, transport } = await startFixture(t);
+  const message = await peer.sendMessageOrThrow(threadId, "removed text");
+  const closeConversation = await device.openConversation(threadId);
+  device.runtime.messages.setViewport(threadId, {
+    oldestSequenceNumber: message.sequence_number,
+    isAtLatest: false,
+  });
+  transport.interceptEvent = dropPacket;
+  await peer.requestOrThrow("DELETE", `/messages/${message.id}`);
+  await insertMessages(threadId, peer, 1001);
+  await device.runtime.synchronize();
+
+  closeConversation();
+  await waitUntil(() => device.getBodies(threadId).at(-1) === "Message 1001");
+  assert.doesNotMatch(await device.readStorage(), /removed text/);
 });
 
 test("keeps a fetched quote offline and drops it after a missed removal", async (t) => {

@@ -90,10 +90,14 @@ async function assertConverged({ member, device }, sentBodies) {
     "GET",
     "/conversations"
   );
+  const threads = device.getQueryData(queryKeys.threads);
   assert.deepEqual(
-    describeSummaries(device.getQueryData(queryKeys.threads)),
+    describeSummaries(threads.filter((thread) => !thread.is_local)),
     describeSummaries(conversations)
   );
+  // A rejected message keeps the one thread listed.
+  const hasEntries = device.getQueue().length > 0;
+  assert.equal(threads.length, hasEntries ? 1 : conversations.length);
 
   const rejectedBodies = device.getQueue().map(({ body, error }) => {
     assert.equal(error?.code, "blocked");

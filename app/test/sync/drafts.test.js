@@ -79,3 +79,22 @@ test("deletes the file of a replaced draft photo and keeps a queued one", async 
   await flushPromises();
   assert.deepEqual([...device.services.photos.files.keys()], [photo.uri]);
 });
+
+test("restores a sent draft only in the queue after a crash between the two writes", async (t) => {
+  const { device } = await startMemoryDevice(t);
+  device.controls.setOnline(false);
+  await device.runtime.drafts.updateDraft(ROOM_ID, { text: "Hard night " });
+  device.services.storage.removeItem = async () => {};
+  await device.runtime.drafts.sendDraft(ROOM_ID);
+  await device.restart();
+  assert.equal(device.getQueue()[0].body, "Hard night");
+  assert.deepEqual(device.getState("drafts"), {});
+});
+
+test("deletes a photo whose picker returns after the session has ended", async (t) => {
+  const { device, pickPhoto } = await startMemoryDevice(t);
+  await device.runtime.session.expire();
+  const photo = await pickPhoto();
+  await device.runtime.drafts.updateDraft(ROOM_ID, { photo });
+  assert.equal(device.services.photos.files.size, 0);
+});

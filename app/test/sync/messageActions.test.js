@@ -143,3 +143,15 @@ for (const erase_messages of [false, true]) {
     assert.doesNotMatch(await device.readStorage(), new RegExp(peer.id));
   });
 }
+
+test("erases a closed thread on foreground when the other member has blocked", async (t) => {
+  const { member, peer, threadId, device } = await startFixture(t);
+  await peer.sendMessageOrThrow(threadId, "blocked text");
+  const closeConversation = await device.openConversation(threadId);
+  closeConversation();
+  await peer.requestOrThrow("PUT", `/blocks/${member.id}`);
+  device.controls.setAppState("background");
+  device.controls.setAppState("active");
+  await waitUntil(async () => !/blocked text/.test(await device.readStorage()));
+  assert.deepEqual(device.getMessages(threadId), []);
+});

@@ -158,6 +158,22 @@ test("fails only the photo message when its upload is rate limited", async (t) =
   assert.deepEqual(getBodies(server.messages), ["text"]);
 });
 
+test("keeps a photo message waiting when its upload fails just before the disconnect", async (t) => {
+  const { server, device, pickPhoto, advanceTime } = await startMemoryDevice(t);
+  const { media } = device.runtime.api;
+  media.uploadPhoto = createFailingRequest("unreachable");
+  await device.sendText(ROOM_ID, "photo", { photo: await pickPhoto() });
+  await sendTexts(device, ["text"]);
+  device.controls.setOnline(false);
+  await advanceTime(1000);
+  assert.deepEqual(getStatuses(device), ["waiting", "waiting"]);
+
+  media.uploadPhoto = async () => ({ photo_path: "upload-1" });
+  device.controls.setOnline(true);
+  await flushPromises();
+  assert.deepEqual(getBodies(server.messages), ["photo", "text"]);
+});
+
 test("does not send a message that is discarded during its upload", async (t) => {
   const { server, device, pickPhoto } = await startMemoryDevice(t);
   device.runtime.api.media.uploadPhoto = async () => {

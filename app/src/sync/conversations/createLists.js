@@ -17,7 +17,8 @@ const RETRY_DELAY_MS = 10 * SECOND_MS;
 
 /** Keeps previews and unread counts current, and refetches them only when an event is not enough. */
 export function createLists(context) {
-  const { stores, memberStorage, connection, changeLog } = context;
+  const { stores, memberStorage, connection, changeLog, unsentThreads } =
+    context;
   const queries = createSummaryQueries(context, applyLocalState);
   const refreshThrottle = createThrottle(refresh, MIN_REFRESH_INTERVAL_MS);
   const scheduleRefresh = refreshThrottle.schedule;
@@ -71,17 +72,31 @@ export function createLists(context) {
     );
   }
 
+  function applyQueueChange() {
+    updateAll((summary) =>
+      summary.is_placeholder
+        ? unsentThreads.createPlaceholder(summary.id)
+        : summary
+    );
+    queries.updateLocalRows();
+  }
+
   return {
+    start: () =>
+      combineCleanups([
+        unsentThreads.subscribeToChanges(applyQueueChange),
+        cancelRefresh,
+      ]),
     refresh,
     scheduleRefresh,
-    cancelRefresh,
     findConversation: queries.findConversation,
 
     applyNewMessage(receivedMessage) {
       const message = changeLog.applyChanges(receivedMessage);
       if (!message) return;
       const isOwn = message.sender.id === stores.session.getState().user.id;
-      if (!queries.findConversation(message.conversation_id)) scheduleRefresh();
+      const conversation = queries.findConversation(message.conversation_id);
+      if (!conversation || conversation.is_local) scheduleRefresh();
       updateSummary(message.conversation_id, (summary, markStale) =>
         addMessage(summary, { message, isOwn }, markStale)
       );
@@ -111,7 +126,9 @@ export function createLists(context) {
 
     applyBlock(memberId) {
       updateAll((summary) =>
-        summary.member?.id === memberId ? null : applyChanges(summary)
+        summary.member?.id === memberId
+          ? unsentThreads.createPlaceholder(summary.id)
+          : applyChanges(summary)
       );
     },
 

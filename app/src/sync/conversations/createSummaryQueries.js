@@ -32,7 +32,8 @@ function convertRoom({ id, conversation_id, ...fields }) {
  * Defines the queries of the rooms, the threads and single conversations.
  * `applyLocalState(summary)` runs on each fetched summary.
  */
-export function createSummaryQueries({ api, queryClient }, applyLocalState) {
+export function createSummaryQueries(context, applyLocalState) {
+  const { api, queryClient, unsentThreads } = context;
   const runCoalesced = createCoalescer();
   // One list per request in flight, of the updates that its response may predate.
   const updateBuffers = new Set();
@@ -51,6 +52,27 @@ export function createSummaryQueries({ api, queryClient }, applyLocalState) {
     }
   }
 
+  async function fetchConversation(conversationId) {
+    const conversation = await api.conversations
+      .getConversation(conversationId)
+      .catch(convertNotFoundToNull);
+    return conversation ?? unsentThreads.createPlaceholder(conversationId);
+  }
+
+  async function fetchThreads() {
+    const threads = await api.conversations.getThreads();
+    const conversations = await Promise.all(
+      unsentThreads.getUnlistedIds(threads).map(fetchConversation)
+    );
+    return unsentThreads.updateLocalRows(threads, conversations);
+  }
+
+  const selectStoredThreads = (threads) =>
+    threads.filter(
+      ({ id }, index) =>
+        index < MAX_STORED_THREADS || unsentThreads.hasEntries(id)
+    );
+
   queryClient.setQueryDefaults(queryKeys.conversations, {
     staleTime: MINUTE_MS,
     // refetchSummaries runs on both occasions.
@@ -63,21 +85,27 @@ export function createSummaryQueries({ api, queryClient }, applyLocalState) {
     meta: { persist: true },
   });
   queryClient.setQueryDefaults(queryKeys.threads, {
-    queryFn: () => fetchSummaries(api.conversations.getThreads),
+    queryFn: () => fetchSummaries(fetchThreads),
     gcTime: Infinity,
-    meta: { persist: (threads) => threads.slice(0, MAX_STORED_THREADS) },
+    meta: { persist: selectStoredThreads },
   });
   queryClient.setQueryDefaults(queryKeys.conversationDetails, {
     queryFn: ({ queryKey }) =>
-      fetchSummaries(() =>
-        api.conversations
-          .getConversation(queryKey.at(-1))
-          .catch(convertNotFoundToNull)
-      ),
+      fetchSummaries(() => fetchConversation(queryKey.at(-1))),
   });
 
   const findQueries = (queryKey) =>
     queryClient.getQueryCache().findAll({ queryKey });
+
+  function updateQueries(prefixKey, update) {
+    for (const { queryKey, state } of findQueries(prefixKey)) {
+      const data = state.data && update(state.data);
+      if (data === state.data) continue;
+      queryClient.setQueryData(queryKey, data, {
+        updatedAt: state.dataUpdatedAt,
+      });
+    }
+  }
 
   function refetchQuery(queryKey) {
     return runCoalesced(queryKey.join(), async () => {
@@ -96,16 +124,13 @@ export function createSummaryQueries({ api, queryClient }, applyLocalState) {
       for (const updates of updateBuffers) {
         updates.push((summary) => update(summary, () => {}));
       }
-      for (const { queryKey, state } of findQueries(queryKeys.conversations)) {
-        const data = mapSummaries(state.data, (summary) =>
-          update(summary, markStale)
-        );
-        if (data === state.data) continue;
-        queryClient.setQueryData(queryKey, data, {
-          updatedAt: state.dataUpdatedAt,
-        });
-      }
+      updateQueries(queryKeys.conversations, (data) =>
+        mapSummaries(data, (summary) => update(summary, markStale))
+      );
     },
+
+    updateLocalRows: () =>
+      updateQueries(queryKeys.threads, unsentThreads.updateLocalRows),
 
     /** Returns the Conversation that the rooms or threads list holds, if any. */
     findConversation(conversationId) {

@@ -49,9 +49,11 @@ export function advanceReadCursor(summary, sequenceNumber, markStale) {
   };
 }
 
-/** Orders threads by their last message, latest first. */
+/** Orders threads by their last message, latest first, after the empty local rows. */
 export function sortThreads(threads) {
-  const getTimeMs = ({ last_message }) =>
-    last_message ? Date.parse(last_message.created_at) : 0;
+  const getTimeMs = ({ last_message, is_local }) => {
+    if (last_message) return Date.parse(last_message.created_at);
+    return is_local ? Number.MAX_SAFE_INTEGER : 0;
+  };
   return [...threads].sort((left, right) => getTimeMs(right) - getTimeMs(left));
 }

@@ -170,8 +170,9 @@ export function createHistory(context) {
       const releaseWindow = windowCache.retainWindow(conversationId);
       return () => {
         releaseWindow();
-        if (!windowCache.isRetained(conversationId))
-          viewports.delete(conversationId);
+        if (windowCache.isRetained(conversationId)) return;
+        viewports.delete(conversationId);
+        if (reachableStarts.delete(conversationId)) catchUp(conversationId);
       };
     },
   };

@@ -32,8 +32,9 @@ export function createReceiver(context) {
   return {
     receiveMessage(message) {
       storeMessage(message);
-      sendQueue.confirmDelivery(message);
+      // A new thread stays listed only if it has a preview before its entry ends.
       lists.applyNewMessage(message);
+      sendQueue.confirmDelivery(message);
     },
 
     receiveRestoration(message) {

@@ -1,4 +1,4 @@
-import { isBlankText } from "@porchside/common";
+import { isBlankText, normalizeText } from "@porchside/common";
 
 import { omitKey } from "../../utils/data/collections.js";
 import { ignoreError } from "../../utils/data/tasks.js";
@@ -19,8 +19,16 @@ export function hasDraftContent(draft) {
   return draft.photo !== null || !isBlankText(draft.text);
 }
 
+function isEntrySource(draft, entry) {
+  return (
+    entry.body === normalizeText(draft.text) &&
+    entry.photo?.uri === draft.photo?.uri &&
+    entry.created_at >= draft.updated_at
+  );
+}
+
 /** The composer state of each conversation. Only a draft with content is stored. */
-export function createDrafts({ stores, memberStorage, sendQueue }) {
+export function createDrafts({ services, stores, memberStorage, sendQueue }) {
   const store = stores.drafts;
 
   const getDraft = (conversationId) =>
@@ -40,7 +48,12 @@ export function createDrafts({ stores, memberStorage, sendQueue }) {
 
   /** Merges `fields` into the draft. */
   async function updateDraft(conversationId, fields) {
-    if (!stores.session.getState().user) return;
+    if (!stores.session.getState().user) {
+      // The session can end while the photo picker is open.
+      if (fields.photo)
+        await services.photos.deletePhoto(fields.photo.uri).catch(ignoreError);
+      return;
+    }
     const updated_at = new Date().toISOString();
     store.setState({
       [conversationId]: { ...getDraft(conversationId), ...fields, updated_at },
@@ -52,10 +65,14 @@ export function createDrafts({ stores, memberStorage, sendQueue }) {
     updateDraft,
 
     restore(storedValues) {
-      store.setState(
-        Object.fromEntries(selectStoredEntries(storedValues, KEY_PREFIX)),
-        true
-      );
+      const drafts = selectStoredEntries(storedValues, KEY_PREFIX);
+      store.setState(Object.fromEntries(drafts), true);
+      // A crash between the two writes of sendDraft leaves the draft of a queued message.
+      for (const entry of storedValues.sendQueue ?? []) {
+        if (!isEntrySource(getDraft(entry.conversation_id), entry)) continue;
+        removeDraft(entry.conversation_id);
+        saveDraft(entry.conversation_id);
+      }
     },
 
     discardBlankDraft(conversationId) {

@@ -16,6 +16,7 @@ import {
 
 const SERVER_ERROR_CODES = ["internal_error", "service_unavailable"];
 const SERVER_ERROR_DELAYS_MS = [SECOND_MS, 2 * SECOND_MS];
+const DISCONNECT_DETECTION_MS = SECOND_MS;
 
 /**
  * The only send path: stores each message, then delivers one at a time, in
@@ -112,6 +113,12 @@ export function createSendQueue(context, onAcknowledged) {
       });
       if (activeAttempt === attempt) onAcknowledged(message);
     } catch (error) {
+      // An upload fails before the socket reports the disconnect that aborts the attempt.
+      if (error.code === "unreachable" && activeAttempt === attempt) {
+        await new Promise((resolve) =>
+          setTimeout(resolve, DISCONNECT_DETECTION_MS)
+        );
+      }
       if (activeAttempt === attempt) handleFailure(clientId, error);
     }
   }
