@@ -22,7 +22,8 @@ const waitForRejection = (device) =>
   );
 
 test("lists a new thread first while its only message is queued, but not for a draft", async (t) => {
-  const { member, peer, threadId, device, setOnline } = await startFixture(t);
+  const { member, peer, threadId, device, transport, setOnline } =
+    await startFixture(t);
   const otherPeer = await createTestMember(server);
   const otherThreadId = await otherPeer.openThread(member);
   await otherPeer.sendMessageOrThrow(otherThreadId, "Earlier");
@@ -42,8 +43,14 @@ test("lists a new thread first while its only message is queued, but not for a d
   device.runtime.queryClient
     .getQueryCache()
     .subscribe(() => threadCounts.add(getThreads(device)?.length));
+  // This response predates the delivery and arrives after it.
+  transport.isHttpDown = false;
+  const delayedResponse = transport.delayResponse(/GET \/conversations$/);
+  device.runtime.synchronize();
+  const deliverResponse = await delayedResponse;
   setOnline(true);
   await waitUntil(() => device.getQueue().length === 0);
+  deliverResponse();
   await device.runtime.synchronize();
   assert.deepEqual(
     getThreads(device),

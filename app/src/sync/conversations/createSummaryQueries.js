@@ -59,13 +59,11 @@ export function createSummaryQueries(context, applyLocalState) {
     return conversation ?? unsentThreads.createPlaceholder(conversationId);
   }
 
-  async function fetchThreads() {
-    const threads = await api.conversations.getThreads();
-    const conversations = await Promise.all(
-      unsentThreads.getUnlistedIds(threads).map(fetchConversation)
+  const fetchThreads = () =>
+    unsentThreads.fetchWithLocalRows(
+      api.conversations.getThreads,
+      fetchConversation
     );
-    return unsentThreads.updateLocalRows(threads, conversations);
-  }
 
   const selectStoredThreads = (threads) =>
     threads.filter(
@@ -85,7 +83,8 @@ export function createSummaryQueries(context, applyLocalState) {
     meta: { persist: true },
   });
   queryClient.setQueryDefaults(queryKeys.threads, {
-    queryFn: () => fetchSummaries(fetchThreads),
+    queryFn: () =>
+      fetchSummaries(fetchThreads).then(unsentThreads.updateLocalRows),
     gcTime: Infinity,
     meta: { persist: selectStoredThreads },
   });

@@ -20,6 +20,15 @@ const PLACEHOLDER_THREAD = {
   read_sequence_number: 0,
 };
 
+function addRows(threads, conversations) {
+  const rows = conversations
+    .filter((conversation) => conversation?.kind === "dm")
+    .map((thread) =>
+      thread.last_message ? thread : { ...thread, is_local: true }
+    );
+  return sortThreads([...rows, ...threads]);
+}
+
 /**
  * Keeps each thread with send queue entries reachable, although the server omits
  * empty and inaccessible threads. A row that only this device lists has `is_local`.
@@ -41,33 +50,40 @@ export function createUnsentThreads({ stores, queryClient }) {
     );
   }
 
-  /** Returns the ids of the conversations with entries that are not rooms or in `threads`. */
-  function getUnlistedIds(threads) {
+  function selectUnlistedIds(conversationIds, threads) {
     const rooms = queryClient.getQueryData(queryKeys.rooms) ?? [];
     const listedIds = [...rooms, ...threads].map(getConversationId);
-    return getConversationIds().filter((id) => !listedIds.includes(id));
-  }
-
-  /** Adds and removes local rows. A new row comes from `conversations` or the cache. */
-  function updateLocalRows(threads, conversations = []) {
-    const localRows = getUnlistedIds(threads)
-      .map(
-        (id) =>
-          conversations.find((conversation) => conversation?.id === id) ??
-          queryClient.getQueryData(queryKeys.conversation(id))
-      )
-      .filter((conversation) => conversation?.kind === "dm")
-      .map((thread) => ({ ...thread, is_local: true }));
-    return sortThreads([...localRows, ...threads]).filter(
-      ({ id, is_local, last_message }) =>
-        !is_local || last_message || hasEntries(id)
+    return [...new Set(conversationIds)].filter(
+      (id) => !listedIds.includes(id)
     );
   }
 
   return {
     hasEntries,
-    getUnlistedIds,
-    updateLocalRows,
+
+    /** Resolves to the result of `fetchThreads()` plus the unlisted threads with entries. */
+    async fetchWithLocalRows(fetchThreads, fetchConversation) {
+      // The response may predate the delivery of these entries.
+      const previousIds = getConversationIds();
+      const threads = await fetchThreads();
+      const ids = selectUnlistedIds(
+        [...previousIds, ...getConversationIds()],
+        threads
+      );
+      return addRows(threads, await Promise.all(ids.map(fetchConversation)));
+    },
+
+    /** Adds the cached threads with entries, and removes the empty local rows without any. */
+    updateLocalRows(threads) {
+      const conversations = selectUnlistedIds(
+        getConversationIds(),
+        threads
+      ).map((id) => queryClient.getQueryData(queryKeys.conversation(id)));
+      return addRows(threads, conversations).filter(
+        ({ id, is_local, last_message }) =>
+          !is_local || last_message || hasEntries(id)
+      );
+    },
 
     /** Returns the summary of an inaccessible thread, or null when it has no unsent text. */
     createPlaceholder: (id) =>
