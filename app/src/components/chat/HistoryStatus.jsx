@@ -1,6 +1,6 @@
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 
 import { createThemedStyles, RADII, SPACING, useTheme } from "#styles";
 
@@ -21,11 +21,14 @@ export function HistoryStatus({ hasFailed, onRetry }) {
       style={styles.status}
     />
   ) : (
-    <ActivityIndicator
+    <View
+      accessible
+      role="progressbar"
       aria-label={t("loadingOlder")}
-      color={colors.accent}
       style={[styles.status, styles.spinner]}
-    />
+    >
+      <ActivityIndicator aria-hidden color={colors.accent} />
+    </View>
   );
 }
 

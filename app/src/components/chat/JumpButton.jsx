@@ -1,22 +1,67 @@
+import { MAX_UNREAD_COUNT } from "@porchside/common";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useTranslation } from "react-i18next";
-
-import { createThemedStyles, RADII, SIZES, SPACING } from "#styles";
-
-import { CountBadge, Icon, Touchable } from "../base/index.js";
+import { ActivityIndicator } from "react-native";
+import {
+  createThemedStyles,
+  MAX_CHROME_FONT_SCALE,
+  RADII,
+  SIZES,
+  SPACING,
+  useTheme,
+} from "#styles";
+import { CountBadge, Icon, Text, Touchable } from "../base/index.js";
 
 /** The floating button that scrolls to the end, with the `count` of unseen messages. */
-export function JumpButton({ count, onPress }) {
+export function JumpToLatestButton({ count, onPress }) {
   const { t } = useTranslation(undefined, { keyPrefix: "chat.list" });
   const styles = useStyles();
   return (
     <Touchable
       aria-label={count > 0 ? t("jumpWithCount", { count }) : t("jump")}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, styles.bottom]}
     >
       <CountBadge count={count} />
       <Icon icon={ArrowDown} color="accent" />
+    </Touchable>
+  );
+}
+
+/**
+ * The floating button that scrolls to the first of `count` unread messages.
+ * `isBelowStatus` moves it clear of a connection or history status.
+ */
+export function JumpToUnreadButton({ count, isBusy, isBelowStatus, onPress }) {
+  const { t } = useTranslation(undefined, { keyPrefix: "chat.list" });
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const label =
+    count < MAX_UNREAD_COUNT
+      ? t("jumpToUnread", { count })
+      : t("jumpToUnreadOverflow", { count: MAX_UNREAD_COUNT - 1 });
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={onPress}
+      style={[styles.button, isBelowStatus ? styles.belowStatus : styles.top]}
+    >
+      <CountBadge count={count} />
+      <Text
+        variant="secondary"
+        weight="semibold"
+        color="accent"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
+        {t("unread")}
+      </Text>
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      ) : (
+        <Icon icon={ArrowUp} color="accent" size={20} />
+      )}
     </Touchable>
   );
 }
@@ -26,7 +71,6 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     ...elevation,
     position: "absolute",
     right: SPACING.lg,
-    bottom: SPACING.md,
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
     alignItems: "center",
@@ -37,4 +81,7 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
+  bottom: { bottom: SPACING.md },
+  top: { top: SPACING.sm },
+  belowStatus: { top: SIZES.touchTarget + SPACING.md },
 }));

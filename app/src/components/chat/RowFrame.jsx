@@ -6,9 +6,8 @@ import { createThemedStyles, SPACING } from "#styles";
 import { Text } from "../base/index.js";
 import { BUBBLE_INSET } from "./metrics.js";
 
-/** The layout of a list row: separators, the element `header`, then `children` on the sender's side. */
+/** The layout of a list row: the unread divider, the element `header`, then `children` on the sender's side. */
 export function RowFrame({
-  dayLabel,
   isFirstUnread,
   isOwn,
   isGroupStart,
@@ -20,19 +19,6 @@ export function RowFrame({
   const styles = useStyles();
   return (
     <>
-      {dayLabel && (
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="caption"
-          weight="semibold"
-          color="textMuted"
-          align="center"
-          style={styles.day}
-        >
-          {dayLabel}
-        </Text>
-      )}
       {isFirstUnread && (
         <View style={styles.divider}>
           <View style={styles.rule} />
@@ -42,7 +28,7 @@ export function RowFrame({
           <View style={styles.rule} />
         </View>
       )}
-      <View role="article" style={isGroupStart && styles.groupStart}>
+      <View role="article" style={isGroupStart && !header && styles.groupStart}>
         {isHighlighted && <View testID="highlight" style={styles.highlight} />}
         {header}
         <View style={isOwn ? styles.own : styles.received}>{children}</View>
@@ -52,7 +38,6 @@ export function RowFrame({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  day: { paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg },
   divider: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { createThemedStyles, RADII, SPACING } from "#styles";
+import { createThemedStyles, RADII, SIZES, SPACING } from "#styles";
 
 import { Avatar, Tag, Text, Touchable } from "../base/index.js";
 import { AVATAR_SIZE, BUBBLE_INSET } from "./metrics.js";
@@ -51,12 +51,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.control,
   },
   details: {
+    minHeight: SIZES.touchTarget,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: 6,
     marginLeft: BUBBLE_INSET - SPACING.lg,
-    paddingVertical: 3,
+    // The gap between groups is part of the touch target.
+    paddingTop: 23,
+    paddingBottom: 3,
   },
   name: { flexShrink: 1, fontSize: 13 },
   tag: { paddingHorizontal: SPACING.sm, paddingVertical: 0 },

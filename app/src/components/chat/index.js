@@ -1,6 +1,7 @@
 export * from "./Bubble.jsx";
 export * from "./BubbleLine.jsx";
 export * from "./ChatSkeleton.jsx";
+export * from "./DaySeparator.jsx";
 export * from "./DeliveryStatus.jsx";
 export * from "./HistoryStatus.jsx";
 export * from "./JumpButton.jsx";

@@ -5,6 +5,8 @@ const END_TOLERANCE = 3;
 // Within this distance of the end, a new item resumes automatic scrolling.
 const NEAR_END_DISTANCE = 64;
 const MAX_ANIMATED_DISTANCE = 300;
+// Shows the end of the row that precedes the target of scrollToIndex.
+const TARGET_MARGIN = 72;
 
 /**
  * Keeps the FlashList `listRef` at its end until the member scrolls up.
@@ -53,14 +55,20 @@ export function useAutoScroll(listRef, { lastItemKey, pendingCount }) {
 
   const scrollToIndex = useCallback(
     async (index) => {
+      const list = listRef.current;
       isSeekingRef.current = true;
-      await listRef.current.scrollToIndex({
+      await list.scrollToIndex({
         index,
-        viewPosition: 0.3,
+        viewOffset: -TARGET_MARGIN,
         animated: !isMotionReduced,
       });
       isSeekingRef.current = false;
-      const { distance } = lastScrollRef.current;
+      // FlashList drops the scroll events that closely follow a prepended page.
+      const distance =
+        list.getChildContainerDimensions().height -
+        list.getWindowSize().height -
+        list.getAbsoluteLastScrollOffset();
+      lastScrollRef.current.distance = distance;
       isFollowingRef.current = false;
       setIsAtLatest(distance <= NEAR_END_DISTANCE);
     },

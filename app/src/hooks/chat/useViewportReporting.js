@@ -1,35 +1,32 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { useStore } from "zustand";
-
 import { useRuntime } from "../runtime/index.js";
+import { useIsAppActive } from "../settings/useIsAppActive.js";
 
 // An older page loads once the viewport is within this many rows of the start.
 const PREFETCH_ROW_COUNT = 10;
 
 /**
  * Reports what the FlashList `listRef` shows of `messageWindow` to catch-up,
- * paging and the read cursor. The list starts at `messages[firstIndex]`. Call
- * `reportViewport` after each scroll and layout.
+ * paging, the read cursor and `onChange`. Call `reportViewport` after each scroll
+ * and layout. `anchorId` is the message last seen at the very start of the list.
  */
 export function useViewportReporting(
   listRef,
-  { conversationId, messageWindow, firstIndex, isAtLatest }
+  { conversationId, messageWindow, isAtLatest, onChange }
 ) {
   const runtime = useRuntime();
   const isFocused = useIsFocused();
-  const isForeground = useStore(
-    runtime.stores.device,
-    (device) => device.isForeground
-  );
+  const isAppActive = useIsAppActive();
   const [seenSequenceNumber, setSeenSequenceNumber] = useState(0);
   const [isAtStart, setIsAtStart] = useState(false);
+  const [anchorId, setAnchorId] = useState(null);
 
   useEffect(() => {
-    if (isFocused && isForeground) {
+    if (isFocused && isAppActive) {
       runtime.conversations.markRead(conversationId, seenSequenceNumber);
     }
-  }, [runtime, conversationId, isFocused, isForeground, seenSequenceNumber]);
+  }, [runtime, conversationId, isFocused, isAppActive, seenSequenceNumber]);
 
   function reportViewport() {
     const { messages, olderError } = messageWindow;
@@ -49,11 +46,18 @@ export function useViewportReporting(
       runtime.messages.loadOlderMessages(conversationId);
     }
     if ((startIndex === 0) !== isAtStart) setIsAtStart(!isAtStart);
-    const newestSequenceNumber = getSequenceNumber(firstIndex + endIndex);
+    if (startIndex === 0 && messages[0].id !== anchorId) {
+      setAnchorId(messages[0].id);
+    }
+    onChange({
+      oldestSequenceNumber: getSequenceNumber(startIndex),
+      isSettled: !isAtLatest || endIndex >= messages.length - 1,
+    });
+    const newestSequenceNumber = getSequenceNumber(endIndex);
     if (newestSequenceNumber > seenSequenceNumber) {
       setSeenSequenceNumber(newestSequenceNumber);
     }
   }
 
-  return { isAtStart, seenSequenceNumber, reportViewport };
+  return { anchorId, isAtStart, seenSequenceNumber, reportViewport };
 }

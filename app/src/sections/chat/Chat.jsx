@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Avatar, ReconnectingBanner, Screen, Touchable } from "#components";
+import { ReconnectingBanner, Screen } from "#components";
 import {
   useChatView,
   useConnectionStatus,
@@ -13,7 +13,6 @@ import {
   usePendingMessages,
   usePreference,
 } from "#hooks";
-import { RADII, SPACING } from "#styles";
 
 import { Composer } from "../composer/Composer.jsx";
 import { ChatBody } from "./ChatBody.jsx";
@@ -46,22 +45,18 @@ export function Chat({ conversationId, isFocused, onBack, onOpenThread }) {
   };
 
   const member = conversation?.member;
-  const profileButton = member?.id && (
-    <Touchable
-      aria-label={t("profile", { name: member.display_name })}
-      onPress={() => viewActions.openOverlay("profile", member.id)}
-      style={styles.profileButton}
-    >
-      <Avatar name={member.display_name} size={36} />
-    </Touchable>
-  );
+  const profileProps = member?.id && {
+    subtitle: t("threadSubtitle"),
+    titleActionLabel: t("profile", { name: member.display_name }),
+    onTitlePress: () => viewActions.openOverlay("profile", member.id),
+  };
 
   return (
     <Screen
       title={conversation?.title ?? member?.display_name ?? t("title")}
       subtitle={conversation?.kind === "room" && t("roomSubtitle")}
-      headerAction={profileButton}
       onBack={onBack}
+      {...profileProps}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -87,5 +82,4 @@ export function Chat({ conversationId, isFocused, onBack, onOpenThread }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  profileButton: { padding: SPACING.xs, borderRadius: RADII.pill },
 });

@@ -1,22 +1,29 @@
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useMemo, useRef, useState } from "react";
+import { useCallback, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { HistoryStatus, JumpButton, ListCell } from "#components";
+import {
+  DaySeparator,
+  HistoryStatus,
+  JumpToLatestButton,
+  JumpToUnreadButton,
+  ListCell,
+} from "#components";
 import {
   useAutoScroll,
   useHighlight,
   useRuntime,
+  useUnreadDivider,
   useViewportReporting,
 } from "#hooks";
-import { SPACING } from "#styles";
+import { SIZES, SPACING } from "#styles";
 import {
-  formatDay,
   isDayStart,
   isOwnItem,
   isPendingItem,
   isSameGroup,
+  selectUnreadMessages,
 } from "#utils";
 
 import { getBubbleProps } from "./MessageBubble.jsx";
@@ -33,13 +40,7 @@ export function MessageList({ chat, messageWindow }) {
   const { conversationId, conversation, entries, viewerId, viewActions } = chat;
   const { messages, isLoaded, hasOlder } = messageWindow;
 
-  // A row's name and date depend on its predecessor. Until that is loaded, the
-  // row is omitted; otherwise an older page would resize it and move the list.
-  const firstIndex = hasOlder && messages.length > 1 ? 1 : 0;
-  const items = useMemo(
-    () => messages.slice(firstIndex).concat(entries),
-    [messages, firstIndex, entries]
-  );
+  const items = useMemo(() => messages.concat(entries), [messages, entries]);
   // An entry and its stored Message share a client_id, and so share a cell.
   const getItemKey = (item) =>
     isOwnItem(item, viewerId) ? item.client_id : item.id;
@@ -49,30 +50,28 @@ export function MessageList({ chat, messageWindow }) {
       lastItemKey: getItemKey(items.at(-1)),
       pendingCount: entries.length,
     });
-  const { isAtStart, seenSequenceNumber, reportViewport } =
+  const divider = useUnreadDivider({
+    conversation,
+    messageWindow,
+    viewerId,
+    scrollToIndex,
+  });
+  const { anchorId, isAtStart, seenSequenceNumber, reportViewport } =
     useViewportReporting(listRef, {
       conversationId,
       messageWindow,
-      firstIndex,
       isAtLatest,
+      onChange: divider.handleViewportChange,
     });
   const [highlightedId, setHighlightedId] = useHighlight();
-  const [dividerSequenceNumber, setDividerSequenceNumber] = useState(
-    conversation.unread_count > 0 ? conversation.read_sequence_number : Infinity
-  );
-
-  const selectUnread = (sequenceNumber) =>
-    messages.filter(
-      (message) =>
-        message.sequence_number > sequenceNumber &&
-        message.status === "visible" &&
-        !isOwnItem(message, viewerId)
-    );
-  const [firstUnread] = selectUnread(dividerSequenceNumber);
-  const unseenCount = selectUnread(seenSequenceNumber).length;
+  const unseenCount = selectUnreadMessages(
+    messages,
+    seenSequenceNumber,
+    viewerId
+  ).length;
 
   function jumpToLatest() {
-    if (unseenCount > 0) setDividerSequenceNumber(seenSequenceNumber);
+    if (unseenCount > 0) divider.moveDivider(seenSequenceNumber);
     scrollToLatest();
   }
 
@@ -90,13 +89,19 @@ export function MessageList({ chat, messageWindow }) {
     [scrollToIndex, setHighlightedId, viewActions]
   );
 
+  // The first row keeps its layout when an older page arrives above it, since a
+  // change of its height would move the list. For the same reason, a day
+  // separator belongs to the cell before the day's first message.
+  const isAnchor = (item) => item === items[0] || item?.id === anchorId;
+
   function renderItem({ item, index }) {
-    const previous = items[index - 1] ?? messages[firstIndex - 1];
+    const previous = items[index - 1];
     const next = items[index + 1];
     const isGroupBoundary = (earlier, later) =>
-      later === firstUnread || !isSameGroup(earlier, later, viewerId);
+      later === divider.firstUnread ||
+      isAnchor(later) ||
+      !isSameGroup(earlier, later, viewerId);
     const rowProps = {
-      dayLabel: isDayStart(previous, item) ? formatDay(item.created_at) : null,
       isGroupStart: isGroupBoundary(previous, item),
       isGroupEnd: isGroupBoundary(item, next),
       onQuotePress: showOriginal,
@@ -107,14 +112,30 @@ export function MessageList({ chat, messageWindow }) {
       <MessageRow
         {...rowProps}
         {...getBubbleProps(item, chat)}
-        isFirstUnread={item === firstUnread}
+        isFirstUnread={item === divider.firstUnread}
         isHighlighted={[highlightedId, chat.view.overlay?.subject].includes(
           item.id
         )}
         canPost={chat.canPost}
       />
     );
-    return <View style={!next && styles.lastRow}>{row}</View>;
+    const isConversationStart = !previous && !hasOlder;
+    const clearsStatus =
+      isAnchor(item) && !isConversationStart && isOwnItem(item, viewerId);
+    return (
+      <View
+        style={[
+          clearsStatus && styles.statusClearance,
+          !next && styles.lastRow,
+        ]}
+      >
+        {isConversationStart && <DaySeparator timestamp={item.created_at} />}
+        {row}
+        {next && isDayStart(item, next) && (
+          <DaySeparator timestamp={next.created_at} />
+        )}
+      </View>
+    );
   }
 
   const [historyError, loadHistory] = isLoaded
@@ -147,7 +168,17 @@ export function MessageList({ chat, messageWindow }) {
           onRetry={() => loadHistory(conversationId)}
         />
       )}
-      {!isAtLatest && <JumpButton count={unseenCount} onPress={jumpToLatest} />}
+      {divider.isSkipped && (
+        <JumpToUnreadButton
+          count={divider.unreadCount}
+          isBusy={divider.isJumping}
+          isBelowStatus={isAtStart || chat.isReconnecting}
+          onPress={divider.jumpToDivider}
+        />
+      )}
+      {!isAtLatest && (
+        <JumpToLatestButton count={unseenCount} onPress={jumpToLatest} />
+      )}
     </View>
   );
 }
@@ -158,5 +189,7 @@ const styles = StyleSheet.create({
   // the first row, an unmeasured row of the next page would become the anchor.
   content: { marginTop: -2, paddingBottom: 2 },
   // FlashList ignores container padding when it aligns a short list to the bottom.
-  lastRow: { paddingBottom: SPACING.sm },
+  lastRow: { paddingBottom: SPACING.md },
+  // An own row has no header to lie beneath the connection or history status.
+  statusClearance: { paddingTop: SIZES.touchTarget },
 });

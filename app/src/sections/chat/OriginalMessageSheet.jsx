@@ -35,8 +35,7 @@ export function OriginalMessageSheet({ message, chat, onClose }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.lg,
+    paddingBottom: SPACING.xl,
     paddingRight: SPACING.lg,
     borderRadius: RADII.card,
     backgroundColor: colors.accentSurface,

@@ -24,3 +24,13 @@ export function focusElement(element) {
     element.focus({ preventScroll: true });
   }
 }
+
+/**
+ * Gives the host `element` the rank `index` in its parent's Tab and screen reader
+ * order. iOS and Android need no rank, because they order views by position.
+ */
+export function setReadingOrder(element, index) {
+  if (Platform.OS !== "web") return;
+  element.parentElement.style.readingFlow = "source-order";
+  element.style.readingOrder = index;
+}

@@ -19,16 +19,24 @@ export function isOwnItem(item, viewerId) {
   return getSenderId(item, viewerId) === viewerId;
 }
 
+/** Returns the visible `messages` of other members after `sequenceNumber`. */
+export function selectUnreadMessages(messages, sequenceNumber, viewerId) {
+  return messages.filter(
+    (message) =>
+      message.sequence_number > sequenceNumber &&
+      message.status === "visible" &&
+      !isOwnItem(message, viewerId)
+  );
+}
+
 /** Returns false when `item` is removed or deleted, or has lost its only photo. */
 export function hasMessageContent(item) {
   return Boolean(item.body || item.photo_path || item.photo);
 }
 
-/** Returns true when `item` is the first of its day. `previous` may be undefined. */
+/** Returns true when `item` is the first of its day, given the `previous` item. */
 export function isDayStart(previous, item) {
-  return (
-    !previous || dayjs(item.created_at).isAfter(previous.created_at, "day")
-  );
+  return dayjs(item.created_at).isAfter(previous.created_at, "day");
 }
 
 /**
