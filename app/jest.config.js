@@ -7,6 +7,10 @@ const transformIgnorePatterns = [
   ...otherPatterns,
 ];
 
+// Their code has no platform branch, so the iOS project alone runs them.
+const PLATFORM_NEUTRAL_TESTS =
+  "/(biometrics|crisisDetection|photos|themes|tokenStore)\\.test";
+
 export default {
   // With a cold cache, the first render also transforms lazily required modules.
   testTimeout: 60_000,
@@ -15,6 +19,7 @@ export default {
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/native/**/*.test.{js,jsx}"],
+    testPathIgnorePatterns: platform === "ios" ? [] : [PLATFORM_NEUTRAL_TESTS],
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: [
       "react-native-gesture-handler/jestSetup",

@@ -1,26 +1,28 @@
+import { MINUTE_MS } from "@porchside/common";
 import {
+  act,
   fireEventAsync,
   screen,
   userEvent,
 } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 
+import { showToast } from "#utils";
 import {
   expectNoRawText,
+  findControl,
+  pressControl,
   renderApp,
   TEST_TOKEN,
   TEST_USER,
 } from "./support/renderApp.jsx";
 
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  expectNoRawText();
-  await userEvent.press(button);
-}
-
 const enterText = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
-const findRoomsTab = () => screen.findByRole("tab", { name: "Rooms" });
+const findRoomsTab = () => findControl("Rooms", "tab");
+
+const queryButton = (name) => screen.queryByRole("button", { name });
 
 function getRequestBody(requests, expectedRoute) {
   const { data } = requests.find(({ route }) => route === expectedRoute);
@@ -39,9 +41,9 @@ test("signs in with a code, accepts the agreement and opens the tabs", async () 
     },
   });
 
-  await pressButton("Get started");
+  await pressControl("Get started");
   await enterText("Email address", TEST_USER.email);
-  await pressButton("Send code");
+  await pressControl("Send code");
   await enterText("6-digit code", " 012 345");
 
   await enterText(/Month/, "04");
@@ -52,8 +54,8 @@ test("signs in with a code, accepts the agreement and opens the tabs", async () 
   for (const checkbox of screen.getAllByRole("checkbox")) {
     await userEvent.press(checkbox);
   }
-  await pressButton("Join Porchside");
-  await pressButton("Yes, that’s right");
+  await pressControl("Join Porchside");
+  await pressControl("Yes, that’s right");
 
   expect(await findRoomsTab()).toBeSelected();
   expect(getRequestBody(requests, "POST /auth/verify")).toEqual({
@@ -81,8 +83,58 @@ test("restores a stored session while the server is unavailable", async () => {
 test("dials 988 from the crisis sheet before sign-in", async () => {
   const { services } = await renderApp();
 
-  await pressButton("988 crisis help");
-  await pressButton("Call 988");
+  await pressControl("988 crisis help");
+  await pressControl("Call 988");
 
   expect(services.controls.openedUrls).toEqual(["tel:988"]);
+});
+
+test("a sheet hides the screen but not 988 from assistive technology, and closes on back", async () => {
+  const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+  await renderApp();
+  await userEvent.press(queryButton("988 crisis help"));
+  expect(queryButton("Call 988")).not.toBeNull();
+  expect(queryButton("988 crisis help")).not.toBeNull();
+  expect(queryButton("Get started")).toBeNull();
+
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+  await act(async () => expect(handleBackPress()).toBe(true));
+  expect(queryButton("Call 988")).toBeNull();
+  expect(queryButton("Get started")).not.toBeNull();
+});
+
+test("app lock hides the preview, and restores the open screen after unlocking", async () => {
+  const { controls } = (await renderApp({ user: TEST_USER })).services;
+  await pressControl("Settings", "tab");
+  await pressControl(/^Privacy/);
+  expect(controls.isPreviewHidden).toBe(false);
+  await pressControl("App lock", "switch");
+  await screen.findByRole("switch", { name: "App lock", checked: true });
+
+  controls.biometricsResult = false;
+  await act(async () => controls.setAppState("background"));
+  jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
+  await act(async () => controls.setAppState("active"));
+  await screen.findByText(/We couldn’t confirm it’s you/);
+  expect(controls.isPreviewHidden).toBe(true);
+  expect(
+    screen.queryByText("App lock", { includeHiddenElements: true })
+  ).toBeNull();
+
+  controls.biometricsResult = true;
+  await pressControl("Unlock");
+  await pressControl("App lock", "switch");
+  expect(controls.isPreviewHidden).toBe(false);
+});
+
+test("a toast ends with the session", async () => {
+  await renderApp({ user: TEST_USER });
+  await pressControl("Settings", "tab");
+  await pressControl("Sign out");
+  await act(async () => showToast("You blocked quiet_river"));
+  expect(screen.getByText("You blocked quiet_river")).toBeOnTheScreen();
+
+  await pressControl("Sign out");
+  await findControl("Get started");
+  expect(screen.queryByText("You blocked quiet_river")).toBeNull();
 });

@@ -2,7 +2,12 @@ import { EVENTS } from "@porchside/common";
 import { createMemoryServices } from "@porchside/dev/fakes/createMemoryServices.js";
 import NetInfo from "@react-native-community/netinfo";
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import {
+  allowScreenCaptureAsync,
+  preventScreenCaptureAsync,
+} from "expo-screen-capture";
 import { defineTask } from "expo-task-manager";
+import { Platform } from "react-native";
 
 import { createApi } from "../../src/services/api/index.js";
 import { createDeviceServices } from "../../src/services/device/createDeviceServices.js";
@@ -16,11 +21,15 @@ jest.mock("expo-background-task", () => ({
   registerTaskAsync: jest.fn(),
 }));
 jest.mock("expo-constants", () => ({
-  expoConfig: jest.requireActual("../../app.config.js").default,
+  expoConfig: { version: "1.0.0" },
 }));
 jest.mock("expo-notifications", () =>
   jest.requireActual("./support/notificationsMock.js")
 );
+jest.mock("expo-screen-capture", () => ({
+  allowScreenCaptureAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
+}));
 jest.mock("expo-secure-store", () =>
   jest.requireActual("./support/secureStoreMock.js")
 );
@@ -58,6 +67,15 @@ test("deletes the previous run's data export at start", () => {
   createDeviceServices();
 
   expect(file.exists).toBe(false);
+});
+
+test("hides the app switcher's preview by preventing capture on Android only", async () => {
+  const expectedCount = Platform.OS === "android" ? 1 : 0;
+  await services.appSwitcher.setPreviewHidden(true);
+  expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(expectedCount);
+  expect(allowScreenCaptureAsync).not.toHaveBeenCalled();
+  await services.appSwitcher.setPreviewHidden(false);
+  expect(allowScreenCaptureAsync).toHaveBeenCalledTimes(expectedCount);
 });
 
 test("reports offline only without a link, and names no third-party host", () => {

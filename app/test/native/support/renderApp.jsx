@@ -1,13 +1,23 @@
 import { createMemoryServices } from "@porchside/dev/fakes/createMemoryServices.js";
-import { renderAsync, screen } from "@testing-library/react-native";
-import { io } from "socket.io-client";
+import { createMemorySocketServer } from "@porchside/dev/fakes/createMemorySocketServer.js";
+import {
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from "@testing-library/react-native";
 
 import { App } from "../../../src/App.jsx";
 import { createMemberStorage } from "../../../src/sync/storage/createMemberStorage.js";
 import { mockNetworking } from "./mockNetworking.js";
 
 // Transitions and countdowns advance only while a test waits for a condition.
-jest.useFakeTimers();
+jest.useFakeTimers({ doNotFake: ["queueMicrotask"] });
+
+const consoleSpies = ["error", "warn"].map((name) => jest.spyOn(console, name));
+
+afterEach(() => {
+  expect(consoleSpies.flatMap(({ mock }) => mock.calls)).toEqual([]);
+});
 
 export const TEST_TOKEN = "token-1";
 
@@ -33,20 +43,19 @@ async function storeSession({ storage, tokenStore }, user) {
 
 /**
  * Renders the whole app on in-memory services, signed in as `user` if given.
- * `routes` answers HTTP (see mockNetworking); the socket never connects.
+ * `routes` answers HTTP (see mockNetworking), and `socketServer` the socket.
  */
 export async function renderApp({ routes = {}, user } = {}) {
   const requests = mockNetworking(routes);
+  const socketServer = createMemorySocketServer(user);
   const services = createMemoryServices({
-    createSocket: jest.fn((url, options) =>
-      io(url, { ...options, autoConnect: false })
-    ),
+    createSocket: jest.fn(socketServer.createSocket),
   });
   if (user) await storeSession(services, user);
 
   await renderAsync(<App services={services} />);
   await screen.findAllByRole("heading");
-  return { requests, services };
+  return { requests, services, socketServer };
 }
 
 function collectRawText(node) {
@@ -58,4 +67,16 @@ function collectRawText(node) {
 /** Fails on a rendered string outside `<Text>`, which only a browser accepts. */
 export function expectNoRawText() {
   expect([screen.toJSON()].flat().flatMap(collectRawText)).toEqual([]);
+}
+
+/** Returns the accessible control `name`. iOS has no tab trait, so there a tab is a button. */
+export function findControl(name, role = "button") {
+  return screen.findByRole(role === "tab" ? /^(tab|button)$/ : role, { name });
+}
+
+/** Presses the accessible control `name` of a screen that has no raw text. */
+export async function pressControl(name, role) {
+  const control = await findControl(name, role);
+  expectNoRawText();
+  await fireEventAsync.press(control);
 }
