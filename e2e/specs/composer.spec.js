@@ -37,7 +37,7 @@ test("grows, counts code points, and sends by key and by button", async ({
   await expect(page.getByText("/ 2,000")).toBeHidden();
   await input.fill("🌻".repeat(2001));
   await expect(page.getByText("2,001 / 2,000")).toBeVisible();
-  await expect(page.getByText("Too long to send")).toBeVisible();
+  await expect(page.getByText("Too long.")).toBeVisible();
   await expect(sendButton).toBeDisabled();
   await input.press("Enter");
   await expect(input).toHaveValue("🌻".repeat(2001));
@@ -102,9 +102,15 @@ test("shows a toast at the posting limit and keeps the 21st queued message in th
   const input = await openComposer(page, "Main");
   await input.fill("Queued 1");
   await input.press("Enter");
-  await expect(
-    page.getByText("Slow down a little", { exact: true })
-  ).toBeVisible();
+  await input.fill("1\n2\n3\n4\n5");
+  const toast = page.getByText("Slow down a little", { exact: true });
+  await expect(async () => {
+    const { y, height } = await toast.boundingBox();
+    expect(y + height).toBeLessThan(
+      (await page.getByTestId("composer").boundingBox()).y
+    );
+  }).toPass();
+  await input.clear();
 
   await goOffline(page);
   for (let number = 2; number <= 21; number += 1) {

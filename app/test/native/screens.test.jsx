@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
+import { BackHandler, ScrollView, TextInput } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import * as screens from "#screens";
 import {
@@ -157,7 +158,7 @@ test("renders the states of a thread, a draft and an unsent message", async () =
   socketServer.findSendError = () => ({ code: "blocked", message: "Refused" });
   await pressControl("Send");
   await expectTexts("Refused");
-  socketServer.findSendError = () => ({ code: "internal_error" });
+  socketServer.findSendError = () => ({ code: "timeout" });
   await pressControl("Retry");
   await expectTexts("Not sent – tap to retry");
   await visitOverlay("Actions for your message", "Discard");
@@ -192,4 +193,21 @@ test("renders every notice and a suspended member's chat", async () => {
   await pressHardwareBack();
   await openRoute("Chat", { conversationId: "empty" });
   await expectTexts("Your account is permanently suspended");
+});
+
+test("a sheet that the keyboard shrinks scrolls to its focused field", async () => {
+  await renderSampleApp();
+  await openRoute("ReportConversation");
+  await pressControl("Report quiet_river");
+  KeyboardController.isVisible.mockReturnValueOnce(true);
+  jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValueOnce({
+    measureLayout: (_container, onSuccess) => onSuccess(20, 300),
+  });
+
+  await fireEventAsync(screen.getByText("Add a note (optional)"), "layout");
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+    y: 268,
+    animated: false,
+  });
 });

@@ -25,6 +25,7 @@ export function ChatSkeleton() {
       accessible
       role="progressbar"
       aria-label={t("loading")}
+      tabIndex={0}
       style={styles.list}
     >
       {BUBBLES.map(({ isOwn, ...size }, index) => (

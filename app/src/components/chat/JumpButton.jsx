@@ -66,7 +66,7 @@ export function JumpToUnreadButton({ count, isBusy, isBelowStatus, onPress }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, elevation }) => ({
+const useStyles = createThemedStyles(({ colors, dark, elevation }) => ({
   button: {
     ...elevation,
     position: "absolute",
@@ -77,7 +77,8 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     gap: SPACING.xs,
     paddingHorizontal: 10,
     borderWidth: 1,
-    borderColor: colors.divider,
+    // A dark theme has no shadow to separate the button from a bubble.
+    borderColor: dark ? colors.accent : colors.divider,
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },

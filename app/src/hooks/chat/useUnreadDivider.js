@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { selectUnreadMessages } from "#utils";
 import { useRuntime } from "../runtime/index.js";
+import { useMissedMessages } from "./useMissedMessages.js";
 
 // One jump loads at most this many older messages; a further jump continues.
 const MAX_JUMP_MESSAGE_COUNT = 500;
@@ -18,12 +19,18 @@ export function useUnreadDivider({
 }) {
   const { loadOlderMessages } = useRuntime().messages;
   const { messages, hasOlder, isLoadingOlder, olderError } = messageWindow;
-  const [unreadCount] = useState(conversation.unread_count);
-  const [cursor, setCursor] = useState(
-    unreadCount > 0 ? conversation.read_sequence_number : Infinity
-  );
-  // "initial", "skipped" or "dismissed".
-  const [status, setStatus] = useState("initial");
+  const missed = useMissedMessages(conversation, messages, viewerId);
+  const initialState = {
+    missedCursor: missed.cursor,
+    cursor: missed.cursor,
+    status: "initial",
+  };
+  const [state, setState] = useState(initialState);
+  if (state.missedCursor !== missed.cursor) setState(initialState);
+  // `status` is "initial", "skipped" or "dismissed".
+  const { cursor, status } = state;
+  const updateState = (fields) =>
+    setState((current) => ({ ...current, ...fields }));
   // The window length at which the jump in progress stops loading, or null.
   const [jumpLimit, setJumpLimit] = useState(null);
 
@@ -57,7 +64,7 @@ export function useUnreadDivider({
 
   return {
     firstUnread,
-    unreadCount,
+    unreadCount: missed.count,
     isJumping,
     isSkipped: status === "skipped",
     jumpToDivider() {
@@ -65,10 +72,8 @@ export function useUnreadDivider({
       if (isBeforeWindow) loadOlderMessages(conversation.id);
       setJumpLimit(messages.length + MAX_JUMP_MESSAGE_COUNT);
     },
-    moveDivider(sequenceNumber) {
-      setCursor(sequenceNumber);
-      setStatus("dismissed");
-    },
+    moveDivider: (sequenceNumber) =>
+      updateState({ cursor: sequenceNumber, status: "dismissed" }),
     /** `isSettled` is false while the list has yet to follow newly added messages. */
     handleViewportChange({ oldestSequenceNumber, isSettled }) {
       if (status === "dismissed") return;
@@ -76,9 +81,9 @@ export function useUnreadDivider({
         isBeforeWindow ||
         firstUnread?.sequence_number < oldestSequenceNumber
       ) {
-        if (status === "initial") setStatus("skipped");
+        if (status === "initial") updateState({ status: "skipped" });
       } else if (isSettled && (firstUnread || status === "skipped")) {
-        setStatus("dismissed");
+        updateState({ status: "dismissed" });
       }
     },
   };

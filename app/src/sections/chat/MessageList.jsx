@@ -141,6 +141,8 @@ export function MessageList({ chat, messageWindow }) {
   const [historyError, loadHistory] = isLoaded
     ? [messageWindow.olderError, runtime.messages.loadOlderMessages]
     : [messageWindow.error, runtime.messages.catchUp];
+  const canJumpUp = !(isAtStart && (historyError || chat.isReconnecting));
+
   return (
     <View style={styles.fill}>
       <FlashList
@@ -168,7 +170,7 @@ export function MessageList({ chat, messageWindow }) {
           onRetry={() => loadHistory(conversationId)}
         />
       )}
-      {divider.isSkipped && (
+      {divider.isSkipped && canJumpUp && (
         <JumpToUnreadButton
           count={divider.unreadCount}
           isBusy={divider.isJumping}

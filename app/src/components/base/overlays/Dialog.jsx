@@ -1,5 +1,5 @@
 import { useContext } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -12,9 +12,13 @@ import { OverlayProgressContext } from "./OverlayFrame.jsx";
 import { OverlayScrollView } from "./OverlayScrollView.jsx";
 import { Scrim } from "./Scrim.jsx";
 
+// In a shorter window, the icon would push the buttons out of view.
+const MIN_WINDOW_HEIGHT_FOR_ICON = 640;
+
 function DialogPanel({ icon, tone, title, message, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const progress = useContext(OverlayProgressContext);
   const zoomStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -30,7 +34,7 @@ function DialogPanel({ icon, tone, title, message, children }) {
     >
       <OverlayScrollView contentContainerStyle={styles.content}>
         <View style={styles.summary}>
-          {icon && (
+          {icon && height >= MIN_WINDOW_HEIGHT_FOR_ICON && (
             <View style={styles.icon}>
               <IconTile icon={icon} tone={tone} size={56} isRound />
             </View>
@@ -69,13 +73,17 @@ export function Dialog({ isOpen, onClose, ...panelProps }) {
 const useStyles = createThemedStyles(({ colors, elevation }) => ({
   panel: {
     ...elevation,
-    width: "90%",
+    width: "92%",
     maxWidth: 400,
     flexShrink: 1,
     borderRadius: RADII.dialog,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.md, padding: SPACING.xl },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: 20,
+    paddingVertical: SPACING.xl,
+  },
   summary: { gap: SPACING.sm, marginBottom: SPACING.xs },
   icon: { alignSelf: "center", marginBottom: SPACING.sm },
 }));

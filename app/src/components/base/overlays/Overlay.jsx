@@ -6,6 +6,7 @@ import {
 import { useCallback, useContext, useId, useLayoutEffect, useRef } from "react";
 import { KeyboardController } from "react-native-keyboard-controller";
 
+import { dismissToast } from "#utils";
 import { OverlayFrame } from "./OverlayFrame.jsx";
 import { OverlayRegistryContext } from "./OverlayProvider.jsx";
 
@@ -37,6 +38,7 @@ export function Overlay({
     isOpenRef.current = isOpen;
     if (!isOpen) return;
     KeyboardController.dismiss();
+    dismissToast();
     return registerOverlay({ id, layer });
   }, [id, isOpen, layer, registerOverlay]);
 
