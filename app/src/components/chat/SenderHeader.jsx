@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: 23,
     paddingBottom: 3,
   },
-  name: { flexShrink: 1, fontSize: 13 },
+  name: { maxWidth: "100%", flexShrink: 1, fontSize: 13 },
   tag: { paddingHorizontal: SPACING.sm, paddingVertical: 0 },
   // The ring separates a pastel avatar from the pastel background.
   avatar: {

@@ -23,7 +23,11 @@ export function Composer({ conversation }) {
     <View
       testID="composer"
       onLayout={handleLayout}
-      style={[styles.bar, { paddingBottom: insets.bottom + SPACING.md }]}
+      style={[
+        styles.bar,
+        !canPost && styles.notice,
+        { paddingBottom: insets.bottom + SPACING.md },
+      ]}
     >
       {canPost ? (
         <DraftEditor
@@ -55,4 +59,6 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     borderTopRightRadius: RADII.dialog,
     backgroundColor: colors.surface,
   },
+  // With large text, the notice scrolls and leaves space for the messages.
+  notice: { maxHeight: "45%" },
 }));
