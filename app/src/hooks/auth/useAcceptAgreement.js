@@ -2,35 +2,45 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { isTransientError } from "../../services/api/ApiError.js";
-import { useRuntime } from "../runtime/index.js";
+import { usePreference, useRuntime } from "../runtime/index.js";
 import { findRefusalCode } from "./agreementFields.js";
 
 const REFUSAL_RETRY_DELAY_MS = 2000;
 
 /**
- * The mutation that submits the agreement. `refusalCode` is the device's own age
- * and US check, available at once. Only the server can close the account, so a
- * refused submission repeats until it arrives.
+ * Submits the agreement. `refusalCode` is the device's own age and US check,
+ * available at once. Only the server can close the account, so refused fields
+ * are stored on the device and submitted until they arrive, also after a restart.
  */
-export function useAcceptAgreement() {
+export function useAcceptAgreement({ onError }) {
   const { session, services } = useRuntime();
-  const mutation = useMutation({
+  const [refusedFields, setRefusedFields] = usePreference("refusedAgreement");
+  const { mutate, error, isPending } = useMutation({
     mutationFn: (fields) =>
       session.acceptAgreement({
         ...fields,
         time_zone: services.locale.getTimeZone(),
       }),
+    onError,
+    onSettled(_data, requestError) {
+      const isAnswered = !requestError || !isTransientError(requestError);
+      if (refusedFields && isAnswered) setRefusedFields(undefined);
+    },
   });
-  const { variables: fields, error, mutate } = mutation;
-  const isUnanswered = fields && (!error || isTransientError(error));
-  const refusalCode = isUnanswered ? findRefusalCode(fields) : null;
 
   // The mutation's own retry would outlive sign-out and use the next token.
   useEffect(() => {
-    if (!refusalCode || !error) return;
-    const timeoutId = setTimeout(() => mutate(fields), REFUSAL_RETRY_DELAY_MS);
+    if (!refusedFields || isPending) return;
+    const delayMs = error ? REFUSAL_RETRY_DELAY_MS : 0;
+    const timeoutId = setTimeout(() => mutate(refusedFields), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [error, fields, mutate, refusalCode]);
+  }, [error, isPending, mutate, refusedFields]);
 
-  return { ...mutation, refusalCode };
+  return {
+    error,
+    isPending,
+    refusalCode: refusedFields && findRefusalCode(refusedFields),
+    submitAgreement: (fields) =>
+      findRefusalCode(fields) ? setRefusedFields(fields) : mutate(fields),
+  };
 }

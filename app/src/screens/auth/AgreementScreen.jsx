@@ -3,15 +3,18 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "#components";
 import { LeaveSignUpDialog } from "#dialogs";
+import { usePreference } from "#hooks";
 import { AgreementForm } from "#sections";
 
 /** Age & Agreement. Going back signs out. */
 export function AgreementScreen() {
   const { t } = useTranslation(undefined, { keyPrefix: "auth.agreement" });
   const [isLeaving, setIsLeaving] = useState(false);
+  // Signing out would erase a refusal that the server has not received.
+  const [refusedFields] = usePreference("refusedAgreement");
   const confirmSignOut = () => setIsLeaving(true);
   return (
-    <Screen title={t("title")} onBack={confirmSignOut}>
+    <Screen title={t("title")} onBack={!refusedFields && confirmSignOut}>
       <AgreementForm onSignOut={confirmSignOut} />
       <LeaveSignUpDialog
         isOpen={isLeaving}

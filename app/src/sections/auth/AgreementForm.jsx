@@ -27,7 +27,9 @@ export function AgreementForm({ onSignOut }) {
   const { t } = useTranslation(undefined, { keyPrefix: "auth.agreement" });
   const { email } = useCurrentUser();
   const form = useAgreementForm();
-  const { mutate, error, isPending, refusalCode } = useAcceptAgreement();
+  const { submitAgreement, error, isPending, refusalCode } = useAcceptAgreement(
+    { onError: handleError }
+  );
   const [overlayName, setOverlayName] = useState(null);
   const monthRef = useRef(null);
   const nameRef = useRef(null);
@@ -56,7 +58,7 @@ export function AgreementForm({ onSignOut }) {
 
   function submitAnswers() {
     closeOverlay();
-    mutate(form.fields, { onError: handleError });
+    submitAgreement(form.fields);
   }
 
   function acceptExpectations() {
