@@ -72,7 +72,7 @@ test("keeps the previews, times and unread counts of rooms current", async ({
   getApiProxy(page).disconnect();
   await expect(page.getByText("Reconnecting…")).toBeVisible();
   await goOffline(page);
-  await expect(page.getByText("You’re offline. Showing saved")).toBeVisible();
+  await expect(page.getByText("Showing what’s saved")).toBeVisible();
   await page.clock.fastForward(120 * MINUTE_MS);
   await expect(card).toContainText("2h");
   await peer.sendMessageOrThrow(peer.rooms.anxiety, "Still here");

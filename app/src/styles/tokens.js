@@ -20,6 +20,9 @@ export const SIZES = {
 /** Limits text scaling inside fixed-size chrome: headers, tabs and badges. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
 
+/** Headings scale less than body text, as the platforms' own type styles do. */
+export const MAX_FONT_SCALES = { display: 1.4, headline: 1.5, title: 1.7 };
+
 export const FONTS = {
   regular: "Inter_400Regular",
   medium: "Inter_500Medium",

@@ -27,7 +27,7 @@ export function ProfileSummary({ member }) {
         </Text>
       </View>
       {member.role === "moderator" && (
-        <Tag icon={ShieldCheck} label={t("moderator")} />
+        <Tag tone="info" icon={ShieldCheck} label={t("moderator")} />
       )}
     </View>
   );

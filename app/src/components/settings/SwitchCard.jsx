@@ -16,6 +16,7 @@ export function SwitchCard({ icon, tone, description, children, ...rowProps }) {
       <SwitchRow
         leading={<SettingsTile icon={icon} tone={tone} />}
         aria-describedby={descriptionId}
+        accessibilityHint={description}
         isFlush
         style={styles.row}
         {...rowProps}

@@ -43,6 +43,7 @@ export function ThemePicker({ value, onChange }) {
           weight="medium"
           color={isSelected ? "accent" : "textMuted"}
           align="center"
+          style={styles.label}
         >
           {t(name)}
         </Text>
@@ -65,6 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.sm,
   },
   option: { alignItems: "center", gap: SPACING.sm },
+  label: { maxWidth: "100%" },
   ring: {
     padding: 2,
     borderWidth: 2,

@@ -16,7 +16,9 @@ export function useDataExport() {
         `porchside-data-${dayjs().format("YYYY-MM-DD")}.json`,
         await api.account.exportData()
       ),
-    onError: (error) =>
-      showToast(t("failure", { cause: getErrorMessage(error) })),
+    onError(error) {
+      if (error.code === "session_ended") return;
+      showToast(t("failure", { cause: getErrorMessage(error) }));
+    },
   });
 }

@@ -65,7 +65,7 @@ export function CodeInput({
         autoComplete="one-time-code"
         keyboardAppearance={dark ? "dark" : "light"}
         blurOnSubmit={false}
-        caretHidden
+
         autoFocus
         style={styles.input}
         {...inputProps}

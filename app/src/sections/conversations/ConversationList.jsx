@@ -1,6 +1,6 @@
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { QueryState, ScrollContent, SkeletonList } from "#components";
+import { QueryList } from "#components";
 import { useCurrentTime } from "#hooks";
 import { SPACING } from "#styles";
 
@@ -10,16 +10,10 @@ import { ConversationRow } from "./ConversationRow.jsx";
 /** The rooms or threads of `query`, or its loading, `empty`, error or offline state. */
 export function ConversationList({ query, empty, contentStyle }) {
   const now = useCurrentTime();
-  if (!query.data?.length) {
-    return (
-      <ScrollContent>
-        <QueryState query={query} skeleton={<SkeletonList />} empty={empty} />
-      </ScrollContent>
-    );
-  }
   return (
-    <FlatList
-      data={query.data}
+    <QueryList
+      query={query}
+      empty={empty}
       renderItem={({ item }) => <ConversationRow summary={item} now={now} />}
       ListHeaderComponent={ConnectionNotice}
       contentContainerStyle={[styles.content, contentStyle]}

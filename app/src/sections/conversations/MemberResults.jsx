@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import {
-  Avatar,
   Card,
   EmptyState,
   FieldError,
-  ListRow,
   LiveText,
+  MemberRow,
   QueryState,
   SkeletonList,
 } from "#components";
@@ -35,10 +34,10 @@ export function MemberResults({ term, onOpenThread }) {
     const isBusy = isSelected && isPending;
     return (
       <View key={id}>
-        <ListRow
-          title={name}
+        <MemberRow
+          name={name}
           subtitle={role === "moderator" && t("moderator")}
-          leading={<Avatar name={name} size={40} />}
+
           trailing={
             isBusy && <ActivityIndicator aria-hidden color={colors.accent} />
           }

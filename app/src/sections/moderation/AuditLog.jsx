@@ -44,6 +44,8 @@ export function AuditLog() {
         )}
         onEndReached={loadOlderActions}
         ListFooterComponent={query.hasNextPage && footer}
+        role="region"
+        aria-label={t("name")}
         tabIndex={0}
       />
       <UndoDialog action={action} onClose={closeDialog} />

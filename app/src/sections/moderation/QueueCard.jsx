@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     marginVertical: -SPACING.xs,
   },
-  author: { flexGrow: 1, flexBasis: 130 },
+  author: { flexGrow: 1, flexShrink: 1 },
   contextButton: { paddingHorizontal: 0 },
 });

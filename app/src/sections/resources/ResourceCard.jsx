@@ -8,10 +8,10 @@ import Video from "lucide-react-native/icons/video";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Card, Icon, IconTile, Text, Touchable } from "#components";
+import { Card, Icon, IconTile, Text, Touchable } from "#components";
 import { useContactLink } from "#hooks";
 import { ContactFallback } from "#sheets";
-import { SPACING } from "#styles";
+import { SIZES, SPACING } from "#styles";
 
 const TILE_BY_KIND = {
   phone: { icon: Phone, tone: "blue" },
@@ -78,15 +78,24 @@ export function ResourceCard({ resource }) {
         summary
       )}
       {textContact.value && (
-        <Button
-          label={textAction}
+        <Touchable
           aria-label={t("textName", { action: textAction, label })}
-          icon={MessageSquareText}
-          variant="text"
-          isCompact
           onPress={() => openContact(textContact)}
-          style={styles.textButton}
-        />
+          style={styles.row}
+        >
+          <View style={styles.textIcon}>
+            <Icon icon={MessageSquareText} color="accent" size={20} />
+          </View>
+          <Text
+            variant="secondary"
+            weight="medium"
+            color="accent"
+            style={styles.texts}
+          >
+            {textAction}
+          </Text>
+          <Icon icon={ChevronRight} color="textMuted" size={20} />
+        </Touchable>
       )}
       {failedContact && (
         <View style={styles.fallback}>
@@ -99,6 +108,7 @@ export function ResourceCard({ resource }) {
 
 const styles = StyleSheet.create({
   row: {
+    minHeight: SIZES.button,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
@@ -106,7 +116,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1, gap: 2 },
-  // Centers the icon under the tile and aligns the label with the title.
-  textButton: { justifyContent: "flex-start", gap: 27, paddingLeft: 31 },
+  // As wide as the tile above it.
+  textIcon: { width: 48, alignItems: "center" },
   fallback: { padding: SPACING.md },
 });

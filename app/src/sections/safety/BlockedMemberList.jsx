@@ -1,8 +1,16 @@
+import Info from "lucide-react-native/icons/info";
 import UserRoundCheck from "lucide-react-native/icons/user-round-check";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Banner, Button, EmptyState, MemberRow, QueryList } from "#components";
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  MemberRow,
+  QueryList,
+} from "#components";
 import { UnblockDialog } from "#dialogs";
 import { useBlockedMembers, useScreenOverlay } from "#hooks";
 
@@ -24,21 +32,23 @@ export function BlockedMemberList() {
             message={t("empty.message")}
           />
         }
-        ListHeaderComponent={<Banner message={t("introduction")} />}
+        ListHeaderComponent={<Banner icon={Info} message={t("introduction")} />}
         renderItem={({ item }) => (
-          <MemberRow
-            name={item.display_name}
-            trailing={
-              <Button
-                label={t("unblock")}
-                aria-label={t("unblockName", { name: item.display_name })}
-                variant="text"
-                isCompact
-                onPress={() => openDialog(item)}
-                style={styles.button}
-              />
-            }
-          />
+          <Card isList>
+            <MemberRow
+              name={item.display_name}
+              trailing={
+                <Button
+                  label={t("unblock")}
+                  aria-label={t("unblockName", { name: item.display_name })}
+                  variant="text"
+                  isCompact
+                  onPress={() => openDialog(item)}
+                  style={styles.button}
+                />
+              }
+            />
+          </Card>
         )}
       />
       <UnblockDialog member={member} onClose={closeDialog} />

@@ -1,7 +1,8 @@
+import Info from "lucide-react-native/icons/info";
 import Flag from "lucide-react-native/icons/flag";
 import { useTranslation } from "react-i18next";
 
-import { Banner, EmptyState, MemberRow, QueryList } from "#components";
+import { Banner, Card, EmptyState, MemberRow, QueryList } from "#components";
 import { useReportableConversations, useScreenOverlay } from "#hooks";
 import { ReportConversationSheet } from "#sheets";
 
@@ -23,14 +24,16 @@ export function ReportableConversationList() {
             message={t("empty.message")}
           />
         }
-        ListHeaderComponent={<Banner message={t("introduction")} />}
+        ListHeaderComponent={<Banner icon={Info} message={t("introduction")} />}
         renderItem={({ item }) => (
-          <MemberRow
-            name={item.display_name}
-            aria-label={t("reportName", { name: item.display_name })}
-            hasChevron
-            onPress={() => openSheet(item)}
-          />
+          <Card isList>
+            <MemberRow
+              name={item.display_name}
+              aria-label={t("reportName", { name: item.display_name })}
+              hasChevron
+              onPress={() => openSheet(item)}
+            />
+          </Card>
         )}
       />
       <ReportConversationSheet

@@ -1,5 +1,4 @@
 import { CRISIS_GUIDANCE, DISCLAIMER } from "@porchside/common";
-import { useFocusEffect } from "@react-navigation/native";
 import Ban from "lucide-react-native/icons/ban";
 import Bell from "lucide-react-native/icons/bell";
 import Flag from "lucide-react-native/icons/flag";
@@ -8,7 +7,6 @@ import Info from "lucide-react-native/icons/info";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import LogOut from "lucide-react-native/icons/log-out";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
-import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -23,7 +21,13 @@ import {
   ThemePicker,
 } from "#components";
 import { SignOutDialog } from "#dialogs";
-import { useCurrentUser, usePreference, useServices } from "#hooks";
+import {
+  useCurrentUser,
+  usePreference,
+  useScreenOverlay,
+  useServices,
+} from "#hooks";
+import { MemberProfileSheet } from "#sheets";
 
 import { AboutLinks } from "./AboutLinks.jsx";
 import { DataExportRow } from "./DataExportRow.jsx";
@@ -35,10 +39,7 @@ export function SettingsMenu({ onNavigate }) {
   const { appVersion } = useServices();
   const user = useCurrentUser();
   const [theme, setTheme] = usePreference("theme");
-  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
-
-  // A notification tap can navigate away, and the dialog would cover that screen.
-  useFocusEffect(useCallback(() => () => setIsSignOutOpen(false), []));
+  const [overlayName, openOverlay, closeOverlay] = useScreenOverlay();
 
   const renderRouteRow = (routeName, { icon, tone, ...rowProps }) => (
     <ListRow
@@ -52,7 +53,7 @@ export function SettingsMenu({ onNavigate }) {
 
   return (
     <ScrollContent>
-      <AccountCard user={user} />
+      <AccountCard user={user} onOpenProfile={() => openOverlay("profile")} />
       <PermissionBanner />
       <Card isList>
         {renderRouteRow("NotificationSettings", {
@@ -87,7 +88,7 @@ export function SettingsMenu({ onNavigate }) {
         <ListRow
           title={t("signOut")}
           leading={<SettingsTile icon={LogOut} tone="violet" />}
-          onPress={() => setIsSignOutOpen(true)}
+          onPress={() => openOverlay("signOut")}
         />
         {renderRouteRow("DeleteAccount", {
           icon: UserRoundX,
@@ -99,8 +100,12 @@ export function SettingsMenu({ onNavigate }) {
         {t("version", { version: appVersion })}
       </Text>
       <SignOutDialog
-        isOpen={isSignOutOpen}
-        onClose={() => setIsSignOutOpen(false)}
+        isOpen={overlayName === "signOut"}
+        onClose={closeOverlay}
+      />
+      <MemberProfileSheet
+        memberId={overlayName === "profile" ? user.id : null}
+        onClose={closeOverlay}
       />
     </ScrollContent>
   );

@@ -12,7 +12,9 @@ export function LoadingScreen() {
     <View style={styles.screen}>
       <WaveBackground />
       <Logo size={88} />
-      <ActivityIndicator aria-label={t("loading")} color={colors.accent} />
+      <View accessible role="progressbar" aria-label={t("loading")}>
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      </View>
     </View>
   );
 }

@@ -19,23 +19,16 @@ export function ProfileActions({ member, onOpenThread, onBlock, onUnblock }) {
   if (!isOnline) {
     return <Banner tone="warning" icon={WifiOff} message={t("offline")} />;
   }
-  if (member.is_blocked) {
-    return (
-      <>
-        <Banner icon={Ban} message={t("blocked")} isLive />
-        <Button
-          label={t("unblock")}
-          icon={UserRoundCheck}
-          variant="outline"
-          onPress={() => onUnblock(member)}
-        />
-      </>
-    );
-  }
+  const isBlocked = member.is_blocked;
+  // Block and Unblock are one element, so that it keeps the focus.
   return (
     <>
-      <ErrorBanner error={error} />
-      {onOpenThread && (
+      {isBlocked ? (
+        <Banner icon={Ban} message={t("blocked")} isLive />
+      ) : (
+        <ErrorBanner error={error} />
+      )}
+      {onOpenThread && !isBlocked && (
         <Button
           label={t("message")}
           icon={MessageCircle}
@@ -44,10 +37,10 @@ export function ProfileActions({ member, onOpenThread, onBlock, onUnblock }) {
         />
       )}
       <Button
-        label={t("block")}
-        icon={Ban}
-        variant="danger"
-        onPress={() => onBlock(member)}
+        label={t(isBlocked ? "unblock" : "block")}
+        icon={isBlocked ? UserRoundCheck : Ban}
+        variant={isBlocked ? "outline" : "danger"}
+        onPress={() => (isBlocked ? onUnblock(member) : onBlock(member))}
       />
     </>
   );

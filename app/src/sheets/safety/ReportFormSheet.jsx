@@ -21,6 +21,7 @@ import {
 } from "#components";
 import { DiscardDialog, ReportSentDialog } from "#dialogs";
 import { useCrisisSheet, useOverlayState, useOverlayMutation } from "#hooks";
+import { MAX_CHROME_FONT_SCALE } from "#styles";
 
 const INITIAL_VALUES = {
   reason: null,
@@ -106,7 +107,12 @@ export function ReportFormSheet({
               isBusy={isPending}
               onPress={submitReport}
             />
-            <Text variant="caption" color="textMuted" align="center">
+            <Text
+              variant="caption"
+              color="textMuted"
+              align="center"
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            >
               {t("availability")}
             </Text>
           </>

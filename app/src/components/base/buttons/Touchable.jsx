@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
 
 import { recordPressedElement } from "#utils";
 
@@ -33,7 +33,8 @@ export function Touchable({
 
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would read one as text.
+      role={role === "tab" && Platform.OS === "ios" ? "button" : role}
       disabled={isDisabled}
       onPress={handlePress}
       onKeyDown={handleKeyDown}

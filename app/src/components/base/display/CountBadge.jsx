@@ -26,9 +26,10 @@ export function CountBadge({ count, style }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   badge: {
     minWidth: 22,
+    minHeight: 22,
     paddingHorizontal: 6,
-    paddingVertical: 2,
     alignItems: "center",
+    justifyContent: "center",
     borderRadius: RADII.pill,
     backgroundColor: colors.accentSolid,
   },

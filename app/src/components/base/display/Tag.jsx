@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: RADII.pill,
+    borderRadius: RADII.card,
   },
   label: { flexShrink: 1 },
 });

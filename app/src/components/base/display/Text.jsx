@@ -1,6 +1,6 @@
 import { Text as NativeText } from "react-native";
 
-import { FONTS, TYPOGRAPHY, useTheme } from "#styles";
+import { FONTS, MAX_FONT_SCALES, TYPOGRAPHY, useTheme } from "#styles";
 
 /** Themed text. `variant`, `weight` and `color` are token names. */
 export function Text({
@@ -14,6 +14,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         TYPOGRAPHY[variant],

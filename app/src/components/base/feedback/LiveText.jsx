@@ -1,12 +1,13 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+
+import { announceText } from "#utils";
 
 import { Text } from "../display/Text.jsx";
 
 /** Text that screen readers announce when the string `children` appears or changes. */
 export function LiveText({ children, ...props }) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(children);
+    announceText(children);
   }, [children]);
   return (
     <Text role="alert" {...props}>

@@ -13,6 +13,7 @@ export function SkeletonList({ rowCount = 5, style }) {
     <View
       accessible
       role="progressbar"
+      tabIndex={0}
       aria-label={t("loading")}
       style={[styles.list, style]}
     >

@@ -1,7 +1,7 @@
 import { countCodePoints } from "@porchside/common";
 import { useId, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { Platform, TextInput, View } from "react-native";
 
 import {
   createThemedStyles,
@@ -28,7 +28,6 @@ export function TextField({
   error,
   isInvalid = Boolean(error),
   icon,
-  trailing,
   characterLimit,
   onBlur,
   style,
@@ -72,20 +71,31 @@ export function TextField({
           isInvalid && styles.invalid,
         ]}
       >
-        {icon && <Icon icon={icon} color="textMuted" size={20} />}
+        {icon && (
+          <View style={styles.icon}>
+            <Icon icon={icon} color="textMuted" size={20} />
+          </View>
+        )}
         <TextInput
           aria-label={label}
           aria-invalid={isInvalid}
           aria-describedby={error || hint ? descriptionId : undefined}
+          accessibilityHint={error || hint || undefined}
           keyboardAppearance={dark ? "dark" : "light"}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
+          selectionColor={Platform.select({ ios: colors.accent })}
+          // On iOS, a parent follows the caret only if the input does not scroll.
+          scrollEnabled={inputProps.rows !== undefined}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            icon && styles.indented,
+            inputProps.multiline && styles.multiline,
+          ]}
           {...inputProps}
         />
-        {trailing}
       </View>
       <FieldError id={descriptionId} message={error} />
       {Boolean(hint) && !error && (
@@ -104,8 +114,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   box: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.sm,
-    paddingHorizontal: 14,
+
     borderWidth: 1,
     borderColor: colors.fieldOutline,
     borderRadius: RADII.control,
@@ -122,7 +131,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: SIZES.button - 2,
-    paddingHorizontal: 0,
+    paddingHorizontal: 14,
     paddingVertical: SPACING.md,
     fontFamily: FONTS.regular,
     fontSize: TYPOGRAPHY.body.fontSize,
@@ -131,6 +140,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
+  icon: { position: "absolute", left: 14, pointerEvents: "none" },
+  indented: { paddingLeft: 42 },
   multiline: {
     minHeight: 112,
     lineHeight: TYPOGRAPHY.body.lineHeight,

@@ -1,6 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
@@ -16,7 +16,8 @@ import { IconButton } from "../buttons/IconButton.jsx";
 import { Touchable } from "../buttons/Touchable.jsx";
 import { Text } from "../display/Text.jsx";
 
-const MAX_FULL_SIZE_TITLE_LENGTH = 15;
+// The window width that a full-size title needs for each of its characters.
+const WIDTH_PER_TITLE_CHARACTER = 24;
 
 /**
  * The rounded header. Its right padding reserves the 988 button's space. With
@@ -34,6 +35,8 @@ export function Header({
   const { t } = useTranslation(undefined, { keyPrefix: "base" });
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const isLongTitle = title.length * WIDTH_PER_TITLE_CHARACTER > width;
   return (
     <View
       style={[!isTransparent && styles.surface, { paddingTop: insets.top }]}
@@ -50,11 +53,10 @@ export function Header({
           <Text
             role="heading"
             variant="title"
-            numberOfLines={subtitle ? 1 : 2}
+            // A second line would split a display name.
+            numberOfLines={subtitle || !title.includes(" ") ? 1 : 2}
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-            style={
-              title?.length > MAX_FULL_SIZE_TITLE_LENGTH && styles.longTitle
-            }
+            style={isLongTitle && styles.longTitle}
           >
             {title}
           </Text>

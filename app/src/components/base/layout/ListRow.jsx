@@ -14,6 +14,7 @@ import { Text } from "../display/Text.jsx";
  */
 export function ListRow({
   title,
+  titleProps,
   subtitle,
   icon,
   color,
@@ -30,7 +31,7 @@ export function ListRow({
       {icon && <Icon icon={icon} color={color} />}
       {leading}
       <View style={styles.texts}>
-        <Text weight="medium" color={color}>
+        <Text weight="medium" color={color} {...titleProps}>
           {title}
         </Text>
         {Boolean(subtitle) && (

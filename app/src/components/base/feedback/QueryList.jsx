@@ -3,9 +3,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "#styles";
 
-import { QueryState } from "../base/feedback/QueryState.jsx";
-import { SkeletonList } from "../base/feedback/SkeletonList.jsx";
-import { ScrollContent } from "../base/layout/ScrollContent.jsx";
+import { QueryState } from "./QueryState.jsx";
+import { SkeletonList } from "./SkeletonList.jsx";
+import { ScrollContent } from "../layout/ScrollContent.jsx";
 
 /** A FlatList of `items`, or the loading, `empty`, error or offline state of `query`. */
 export function QueryList({

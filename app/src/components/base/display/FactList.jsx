@@ -2,8 +2,8 @@ import { View } from "react-native";
 
 import { createThemedStyles, RADII, SPACING } from "#styles";
 
-import { Icon } from "../base/display/Icon.jsx";
-import { Text } from "../base/display/Text.jsx";
+import { Icon } from "./Icon.jsx";
+import { Text } from "./Text.jsx";
 
 /** A tinted panel of `facts`, each `{icon, text}`, under an optional `title`. */
 export function FactList({ title, facts }) {
