@@ -6,7 +6,13 @@ import {
   openComposer,
   pickPhoto,
 } from "../support/composer.js";
-import { expect, goOffline, goOnline, test } from "../support/index.js";
+import {
+  expect,
+  getButton,
+  goOffline,
+  goOnline,
+  test,
+} from "../support/index.js";
 import {
   expectDeviceValue,
   getHeading,
@@ -16,7 +22,6 @@ import {
 } from "../support/settings.js";
 import {
   fillAgreement,
-  getButton,
   openCodeEntry,
   submitAgreement,
 } from "../support/signUp.js";

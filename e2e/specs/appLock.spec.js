@@ -1,7 +1,13 @@
 import { MINUTE_MS } from "@porchside/common";
 
 import { getComposerInput, openComposer } from "../support/composer.js";
-import { expect, getOpenedUrls, goOffline, test } from "../support/index.js";
+import {
+  expect,
+  getButton,
+  getOpenedUrls,
+  goOffline,
+  test,
+} from "../support/index.js";
 import {
   expectDeviceValue,
   getHeading,
@@ -12,7 +18,6 @@ import {
   tapNotification,
   waitForPushRegistration,
 } from "../support/settings.js";
-import { getButton } from "../support/signUp.js";
 
 const LOCK_PREFERENCES = { isAppLockEnabled: true };
 

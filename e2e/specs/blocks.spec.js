@@ -1,5 +1,11 @@
-import { getButton, getMessageRow, openChat } from "../support/chat.js";
-import { expect, goOffline, goOnline, test } from "../support/index.js";
+import { getMessageRow, openChat } from "../support/chat.js";
+import {
+  expect,
+  getButton,
+  goOffline,
+  goOnline,
+  test,
+} from "../support/index.js";
 import {
   createReportParticipants,
   fetchQueueItems,

@@ -1,19 +1,9 @@
 import { signIn } from "@porchside/dev/testing/index.js";
-import { expect, getOpenedUrls, test } from "../support/index.js";
-import { getButton } from "../support/signUp.js";
+import { crashAgreementForm, rejectPhoneUrls } from "../support/faults.js";
+import { expect, getButton, getOpenedUrls, test } from "../support/index.js";
 
 const CRISIS_BUTTON_NAME = "988 crisis help";
 const CRISIS_SHEET_NAME = "Help is here, any time";
-
-// Runs in the page. expo-linking parses a URL before opening it.
-function rejectPhoneUrls() {
-  globalThis.URL = class extends URL {
-    constructor(...args) {
-      super(...args);
-      if (this.protocol === "tel:") throw new Error("No handler for tel:");
-    }
-  };
-}
 
 test("acceptance 2: on every tab, 988 and Text 988 open the messages app", async ({
   openApp,
@@ -72,16 +62,7 @@ test("opens above another sheet and on the crash screen, and closes by Escape, d
   await page.mouse.up();
   await expect(expectationsButton).toBeFocused();
 
-  // The form reads the device's region during each render.
-  await page.evaluate(() => {
-    Object.defineProperty(globalThis.porchsideDev, "regionCode", {
-      get() {
-        throw new Error("Region lookup failed");
-      },
-    });
-  });
-  await page.getByRole("radio", { name: "Yes" }).click();
-  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await crashAgreementForm(page, consoleErrors);
   await getButton(page, CRISIS_BUTTON_NAME).click();
   await expect(dialog).toHaveAccessibleName(CRISIS_SHEET_NAME);
   await page.mouse.click(100, 120);
@@ -94,7 +75,4 @@ test("opens above another sheet and on the crash screen, and closes by Escape, d
   });
   await getButton(page, "Try again").click();
   await expect(expectationsButton).toBeVisible();
-  expect(consoleErrors.splice(0)).toEqual([
-    expect.stringContaining("Region lookup failed"),
-  ]);
 });

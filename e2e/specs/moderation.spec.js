@@ -2,8 +2,7 @@ import {
   fillConversation,
   runAdminCommand,
 } from "@porchside/dev/testing/index.js";
-import { getButton } from "../support/chat.js";
-import { expect, test } from "../support/index.js";
+import { expect, getButton, test } from "../support/index.js";
 import {
   createReportParticipants,
   fetchQueueItems,

@@ -1,6 +1,5 @@
 import { DAY_MS } from "@porchside/common";
 import {
-  getButton,
   getMessageRow,
   openChat,
   selectMessageAction,
@@ -8,6 +7,7 @@ import {
 import { getComposerInput } from "../support/composer.js";
 import {
   expect,
+  getButton,
   getOpenedUrls,
   goOffline,
   goOnline,

@@ -2,7 +2,7 @@ import { ROOM_TITLES } from "@porchside/common";
 import { signIn } from "@porchside/dev/testing/index.js";
 
 import { openComposer } from "../support/composer.js";
-import { expect, getApiProxy, test } from "../support/index.js";
+import { expect, getApiProxy, getButton, test } from "../support/index.js";
 import {
   expectDeviceValue,
   getHeading,
@@ -13,11 +13,7 @@ import {
   tapNotification,
   waitForPushRegistration,
 } from "../support/settings.js";
-import {
-  fillAgreement,
-  getButton,
-  submitAgreement,
-} from "../support/signUp.js";
+import { fillAgreement, submitAgreement } from "../support/signUp.js";
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 

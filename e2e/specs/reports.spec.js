@@ -1,6 +1,5 @@
 import {
   getActionSheet,
-  getButton,
   getMessageRow,
   openChat,
   selectMessageAction,
@@ -8,10 +7,12 @@ import {
 import {
   expect,
   getApiProxy,
+  getButton,
   goOffline,
   goOnline,
   test,
 } from "../support/index.js";
+import { activateWithKeyboard, focusWithTabKey } from "../support/keyboard.js";
 import {
   createReportParticipants,
   fetchQueueItems,
@@ -22,25 +23,8 @@ import {
   selectTab,
 } from "../support/safety.js";
 
-const MAX_TAB_COUNT = 30;
-
 const getNoteInput = (sheet) =>
   sheet.getByRole("textbox", { name: "Add a note" });
-
-async function focusWithTabKey(locator) {
-  await expect(locator).toBeVisible();
-  const hasFocus = () =>
-    locator.evaluate((element) => element.matches(":focus"));
-  for (let count = 0; count < MAX_TAB_COUNT && !(await hasFocus()); count++) {
-    await locator.page().keyboard.press("Tab");
-  }
-  await expect(locator).toBeFocused();
-}
-
-async function activateWithKeyboard(locator, key = "Enter") {
-  await focusWithTabKey(locator);
-  await locator.page().keyboard.press(key);
-}
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 

@@ -3,8 +3,13 @@ import {
   DISCLAIMER,
   MEETING_RESOURCE_ID,
 } from "@porchside/common";
-import { expect, getOpenedUrls, goOffline, test } from "../support/index.js";
-import { getButton } from "../support/signUp.js";
+import {
+  expect,
+  getButton,
+  getOpenedUrls,
+  goOffline,
+  test,
+} from "../support/index.js";
 
 const MEETING_URL = "https://zoom.us/j/5550100";
 

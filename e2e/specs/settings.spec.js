@@ -9,12 +9,12 @@ import { openComposer } from "../support/composer.js";
 import {
   expect,
   getApiProxy,
+  getButton,
   getOpenedUrls,
   goOffline,
   test,
 } from "../support/index.js";
 import { getHeading, getSwitch, openSetting } from "../support/settings.js";
-import { getButton } from "../support/signUp.js";
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 

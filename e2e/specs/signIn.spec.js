@@ -4,8 +4,14 @@ import {
   SIGN_IN_CODE_TTL_MS,
 } from "@porchside/common";
 import { requestSignInCode } from "@porchside/dev/testing/index.js";
-import { expect, getApiProxy, getOpenedUrls, test } from "../support/index.js";
-import { captureCode, getButton, openCodeEntry } from "../support/signUp.js";
+import {
+  expect,
+  getApiProxy,
+  getButton,
+  getOpenedUrls,
+  test,
+} from "../support/index.js";
+import { captureCode, openCodeEntry } from "../support/signUp.js";
 
 const EMAIL = "juniper@example.test";
 

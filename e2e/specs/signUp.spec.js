@@ -1,15 +1,20 @@
 import { signIn } from "@porchside/dev/testing/index.js";
-import { expect, getApiProxy, getOpenedUrls, test } from "../support/index.js";
+import {
+  expect,
+  getApiProxy,
+  getButton,
+  getOpenedUrls,
+  test,
+} from "../support/index.js";
+import { activateWithKeyboard, focusWithTabKey } from "../support/keyboard.js";
 import {
   captureCode,
   fillAgreement,
-  getButton,
   openCodeEntry,
   submitAgreement,
 } from "../support/signUp.js";
 
 const EMAIL = "juniper@example.test";
-const MAX_TAB_COUNT = 12;
 // June 14 in New York, and already June 15 in UTC.
 const LATE_EVENING = new Date("2027-06-14T23:30:00-04:00");
 
@@ -19,19 +24,6 @@ async function selectUsers(server) {
     [EMAIL]
   );
   return rows;
-}
-
-async function focusByTab(locator) {
-  for (let index = 0; index < MAX_TAB_COUNT; index += 1) {
-    if (await locator.evaluate((element) => element.matches(":focus"))) break;
-    await locator.page().keyboard.press("Tab");
-  }
-  await expect(locator).toBeFocused();
-}
-
-async function activateByKey(locator, key) {
-  await focusByTab(locator);
-  await locator.page().keyboard.press(key);
 }
 
 test("acceptance 1: a 17-year-old sees the blocked screen with 988, and no user remains", async ({
@@ -61,7 +53,7 @@ test("acceptance 1: a 17-year-old sees the blocked screen with 988, and no user 
   await expect(getButton(page, "Text 988")).toBeVisible();
 });
 
-test("blocks a person outside the US without the server, and closes the account on reconnection", async ({
+test("blocks a person outside the US without the server, also after a restart, and closes the account on reconnection", async ({
   openApp,
   server,
 }) => {
@@ -70,6 +62,9 @@ test("blocks a person outside the US without the server, and closes the account 
   await fillAgreement(page, { usAnswer: "No" });
   await submitAgreement(page);
   await expect(page.getByText("Porchside is only in the US")).toBeVisible();
+  await page.reload();
+  await expect(page.getByText("Porchside is only in the US")).toBeVisible();
+  await expect(getButton(page, "Back")).toHaveCount(0);
   expect(await selectUsers(server)).toHaveLength(1);
 
   getApiProxy(page).resume();
@@ -80,32 +75,31 @@ test("blocks a person outside the US without the server, and closes the account 
 test("completes sign-up by keyboard alone", async ({ openApp, server }) => {
   const page = await openApp();
   const { keyboard } = page;
-  await activateByKey(getButton(page, "Get started"), "Enter");
+  await activateWithKeyboard(getButton(page, "Get started"));
   await expect(page.getByLabel("Email address")).toBeFocused();
   await keyboard.type(EMAIL);
   const code = await captureCode(server, () => keyboard.press("Enter"));
   await expect(page.getByLabel("6-digit code")).toBeFocused();
   await keyboard.type(code);
 
-  await focusByTab(page.getByLabel("Month"));
+  await focusWithTabKey(page.getByLabel("Month"));
   await keyboard.type("4/171994");
-  await activateByKey(page.getByRole("radio", { name: "Yes" }), "Space");
-  await focusByTab(page.getByLabel("Display name"));
+  await activateWithKeyboard(page.getByRole("radio", { name: "Yes" }), "Space");
+  await focusWithTabKey(page.getByLabel("Display name"));
   await keyboard.type("juniper_22 ");
-  await activateByKey(
-    getButton(page, "Read the community expectations"),
-    "Enter"
+  await activateWithKeyboard(
+    getButton(page, "Read the community expectations")
   );
   await expect(page.getByRole("dialog")).toContainText("Be kind");
-  await activateByKey(getButton(page, "I agree"), "Enter");
+  await activateWithKeyboard(getButton(page, "I agree"));
   await expect(page.getByRole("checkbox", { name: "I agree" })).toBeChecked();
-  await activateByKey(
+  await activateWithKeyboard(
     page.getByRole("checkbox", { name: "I understand" }),
     "Space"
   );
-  await activateByKey(getButton(page, "Join Porchside"), "Enter");
+  await activateWithKeyboard(getButton(page, "Join Porchside"));
   await expect(page.getByRole("dialog")).toContainText("April 17, 1994");
-  await activateByKey(getButton(page, "Yes, that’s right"), "Enter");
+  await activateWithKeyboard(getButton(page, "Yes, that’s right"));
 
   await expect(
     page.getByRole("tab", { name: "Rooms", includeHidden: true })

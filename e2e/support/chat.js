@@ -4,6 +4,7 @@ import {
   getConversationCard,
   getSendButton,
 } from "./composer.js";
+import { getButton } from "./locators.js";
 
 /** Returns the scroll container of the open chat. */
 export function getMessageList(page) {
@@ -17,9 +18,7 @@ export function getMessageRow(page, text) {
     .filter({ has: page.getByText(text, { exact: true }) });
 }
 
-export function getButton(scope, name) {
-  return scope.getByRole("button", { name, exact: true });
-}
+export { getButton };
 
 /** Opens the room or thread `title` from the tab `tabName`. */
 export async function openChat(page, title, tabName = "Rooms") {

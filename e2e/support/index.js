@@ -3,3 +3,4 @@ export { test } from "./fixtures.js";
 export { longPress } from "./gestures.js";
 export { getOpenedUrls } from "./links.js";
 export { getApiProxy, goOffline, goOnline } from "./network.js";
+export { getButton } from "./locators.js";

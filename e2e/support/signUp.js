@@ -1,7 +1,4 @@
-/** Locates the button whose accessible name is exactly `name`. */
-export function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
+import { getButton } from "./locators.js";
 
 /** Runs `requestCode` and returns the code in the next mail that `server` sends. */
 export async function captureCode(server, requestCode) {
