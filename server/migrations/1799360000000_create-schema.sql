@@ -134,6 +134,9 @@ CREATE INDEX ON messages (sender_id, conversation_id, sequence_number);
 CREATE UNIQUE INDEX ON messages (photo_path) WHERE photo_path IS NOT NULL;
 CREATE INDEX ON messages (removed_at)
   WHERE status IN ('removed', 'deleted') AND body IS NOT NULL;
+-- Short threads outnumber rooms. With their average size as its estimate, the
+-- planner would read and sort a whole room to find its newest rows.
+ALTER TABLE messages ALTER conversation_id SET (n_distinct = -0.001);
 
 CREATE TABLE reactions (
   message_id uuid NOT NULL REFERENCES messages,
@@ -154,6 +157,8 @@ CREATE TABLE read_cursors (
   PRIMARY KEY (user_id, conversation_id)
 );
 CREATE INDEX ON read_cursors (conversation_id, next_push_at);
+-- As for messages: keeps the planner from scanning a room to find given members.
+ALTER TABLE read_cursors ALTER conversation_id SET (n_distinct = -0.01);
 
 -- Safety
 

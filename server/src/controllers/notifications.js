@@ -1,15 +1,16 @@
 import { ROOM_PUSH_INTERVAL_MS } from "@porchside/common";
 
 import {
-  claimDueRecipients,
   claimPushRange,
-  claimReplyRecipient,
-  RECIPIENT_BATCH_SIZE,
+  claimRecipients,
+  selectDueMembers,
   selectPendingMessages,
   selectReplies,
 } from "../queries/notifications.js";
 import { serializeNotification } from "../serializers/notifications.js";
 import { addMilliseconds } from "../utils/time.js";
+
+const RECIPIENT_BATCH_SIZE = 500;
 
 export async function listPendingNotifications({ pool }, viewer) {
   const rows = await selectPendingMessages(pool, viewer.id);
@@ -20,8 +21,9 @@ export async function listPendingNotifications({ pool }, viewer) {
   };
 }
 
-/** Pushes each of `rows` to its `user_ids` and returns the number of pushes. */
-async function sendPushes(pushGateway, rows) {
+/** Pushes to those of `userIds` whom `dispatch` (see claimRecipients) claims. */
+async function sendPushes({ pool, pushGateway }, dispatch, userIds) {
+  const rows = await claimRecipients(pool, dispatch, userIds);
   const sends = rows.flatMap((row) => {
     const { title, body, data } = serializeNotification(
       row,
@@ -32,43 +34,37 @@ async function sendPushes(pushGateway, rows) {
     );
   });
   await Promise.all(sends);
-  return sends.length;
 }
 
 /**
  * Pushes the conversation's messages since the last dispatch, at most once.
  * After a crash, listPendingNotifications still reports them.
  */
-export async function dispatchPushes(
-  { pool, clock, pushGateway },
-  conversationId
-) {
+export async function dispatchPushes(context, conversationId) {
+  const { pool, clock } = context;
   const now = clock.now();
   const { kind, first, last } = await claimPushRange(pool, conversationId);
   const isRoom = kind === "room";
   const nextPushAt = isRoom
     ? addMilliseconds(now, ROOM_PUSH_INTERVAL_MS)
     : "-infinity";
-  const range = { conversationId, first, last, nextPushAt };
+  const dispatch = { conversationId, dueAt: now, first, last, nextPushAt };
 
-  const replies = isRoom ? await selectReplies(pool, range) : [];
+  const replies = isRoom ? await selectReplies(pool, dispatch) : [];
   for (const { sequence_number, recipient_id } of replies) {
-    const replyRange = {
-      ...range,
+    // A reply is due even during a coalescing period.
+    const replyDispatch = {
+      ...dispatch,
+      dueAt: "infinity",
       first: sequence_number,
       last: sequence_number,
     };
-    await sendPushes(
-      pushGateway,
-      await claimReplyRecipient(pool, replyRange, recipient_id)
-    );
+    await sendPushes(context, replyDispatch, [recipient_id]);
   }
 
-  let pushCount;
-  do {
-    pushCount = await sendPushes(
-      pushGateway,
-      await claimDueRecipients(pool, range, now)
-    );
-  } while (pushCount === RECIPIENT_BATCH_SIZE);
+  const members = await selectDueMembers(pool, dispatch);
+  const userIds = members.map((member) => member.user_id);
+  while (userIds.length > 0) {
+    await sendPushes(context, dispatch, userIds.splice(-RECIPIENT_BATCH_SIZE));
+  }
 }

@@ -22,9 +22,9 @@ export function anonymizeUser(transaction, userId, now) {
 export function markUserMessagesDeleted(transaction, userId) {
   return queryRow(
     transaction,
-    `UPDATE messages SET status = 'deleted' WHERE id IN (
+    `UPDATE messages SET status = 'deleted' WHERE id = ANY(ARRAY(
        SELECT id FROM messages WHERE sender_id = $1 AND status IN ('visible', 'hidden')
-       ORDER BY id FOR NO KEY UPDATE)`,
+       ORDER BY id FOR NO KEY UPDATE))`,
     [userId]
   );
 }
@@ -57,9 +57,9 @@ export function selectAffectedMessages(transaction, userId) {
   return queryRows(
     transaction,
     `SELECT m.id, m.status, m.sender_id = $1 AS is_own, ${HAS_OPEN_REPORT} AS has_open_report
-     FROM messages m WHERE m.id IN (
+     FROM messages m WHERE m.id = ANY(ARRAY(
        SELECT id FROM messages WHERE sender_id = $1
-       UNION SELECT message_id FROM reactions WHERE user_id = $1)`,
+       UNION SELECT message_id FROM reactions WHERE user_id = $1))`,
     [userId]
   );
 }

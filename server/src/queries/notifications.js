@@ -2,9 +2,10 @@ import { queryRow, queryRows } from "../gateways/database.js";
 import { buildMessageColumns, ROOM_TITLE } from "./columns.js";
 import { buildUnreadFilter } from "./visibility.js";
 
-export const RECIPIENT_BATCH_SIZE = 2000;
-
 const NOTIFICATION_COLUMNS = `${buildMessageColumns("NULL")}, ${ROOM_TITLE} AS room_title`;
+
+const CURSOR_SOURCE =
+  "read_cursors cursor JOIN conversations c ON c.id = cursor.conversation_id";
 
 // True when the owner of `cursor` has notifications on for conversation `c`.
 const IS_ENABLED = `NOT EXISTS (
@@ -12,12 +13,16 @@ const IS_ENABLED = `NOT EXISTS (
   WHERE user_id = cursor.user_id AND NOT enabled
     AND target IN ('all', coalesce(c.room_id, 'dm')))`;
 
+// True when the owner of `cursor` accepts a push from conversation $1 at the time $2.
+const IS_DUE = `cursor.conversation_id = $1 AND cursor.next_push_at <= $2
+  AND EXISTS (SELECT FROM push_tokens WHERE user_id = cursor.user_id) AND ${IS_ENABLED}`;
+
 /** Returns the newest unread message of each conversation that may notify `viewerId`. */
 export function selectPendingMessages(database, viewerId) {
   return queryRows(
     database,
     `SELECT ${NOTIFICATION_COLUMNS}
-     FROM read_cursors cursor JOIN conversations c ON c.id = cursor.conversation_id,
+     FROM ${CURSOR_SOURCE},
      LATERAL (
        SELECT * FROM messages m WHERE ${buildUnreadFilter("$1")}
        ORDER BY m.sequence_number DESC LIMIT 1
@@ -51,45 +56,46 @@ export function selectReplies(database, { conversationId, first, last }) {
   );
 }
 
-// Sets next_push_at for one batch of members who match `cursorFilter` and have an
-// unread message in the range. Returns a row per message and preview setting.
-function claimRecipients(
+/** Returns the members who accept a push from the conversation at `dueAt`. */
+export function selectDueMembers(database, { conversationId, dueAt }) {
+  return queryRows(
+    database,
+    `SELECT cursor.user_id FROM ${CURSOR_SOURCE} WHERE ${IS_DUE}`,
+    [conversationId, dueAt]
+  );
+}
+
+/**
+ * Sets next_push_at for those of `userIds` who are still due and have an unread
+ * message in the range. Returns a row per message and preview setting.
+ */
+export function claimRecipients(
   database,
-  { conversationId, first, last, nextPushAt },
-  cursorFilter,
-  filterValue
+  { conversationId, dueAt, first, last, nextPushAt },
+  userIds
 ) {
   return queryRows(
     database,
     `WITH due AS (
        SELECT cursor.user_id, m.id AS message_id
-       FROM read_cursors cursor JOIN conversations c ON c.id = cursor.conversation_id,
+       FROM ${CURSOR_SOURCE},
        LATERAL (
          SELECT m.id FROM messages m
-         WHERE m.sequence_number BETWEEN $2 AND $3 AND ${buildUnreadFilter("cursor.user_id")}
+         WHERE m.sequence_number BETWEEN $3 AND $4 AND ${buildUnreadFilter("cursor.user_id")}
          ORDER BY m.sequence_number DESC LIMIT 1
        ) m
-       WHERE cursor.conversation_id = $1 AND ${cursorFilter} AND ${IS_ENABLED}
-         AND EXISTS (SELECT FROM push_tokens WHERE user_id = cursor.user_id)
-       LIMIT ${RECIPIENT_BATCH_SIZE} FOR NO KEY UPDATE OF cursor
+       WHERE cursor.user_id = ANY($6) AND ${IS_DUE}
+       ORDER BY cursor.user_id FOR NO KEY UPDATE OF cursor
      ), claimed AS (
-       UPDATE read_cursors cursor SET next_push_at = $4 FROM due
-       WHERE cursor.conversation_id = $1 AND cursor.user_id = due.user_id
+       UPDATE read_cursors SET next_push_at = $5
+       WHERE conversation_id = $1 AND user_id = ANY(ARRAY(SELECT user_id FROM due))
      )
      SELECT recipients.*, ${NOTIFICATION_COLUMNS} FROM (
-       SELECT due.message_id, u.shows_notification_previews, json_agg(u.id) AS user_ids
-       FROM due JOIN users u ON u.id = due.user_id GROUP BY 1, 2
+       SELECT message_id,
+         (SELECT shows_notification_previews FROM users WHERE id = user_id),
+         json_agg(user_id) AS user_ids
+       FROM due GROUP BY 1, 2
      ) recipients JOIN messages m ON m.id = recipients.message_id`,
-    [conversationId, first, last, nextPushAt, filterValue]
+    [conversationId, dueAt, first, last, nextPushAt, userIds]
   );
-}
-
-/** Claims members whose coalescing period has ended by `now`. */
-export function claimDueRecipients(database, range, now) {
-  return claimRecipients(database, range, "cursor.next_push_at <= $5", now);
-}
-
-/** Claims `userId` even during a coalescing period. */
-export function claimReplyRecipient(database, range, userId) {
-  return claimRecipients(database, range, "cursor.user_id = $5", userId);
 }
