@@ -69,7 +69,7 @@ export const sendingJourney = {
     async "ChatScreen-draftTooLong"({ page }) {
       await pressButtons(page, "Not now");
       await getComposerInput(page).fill(`${LONG_MESSAGE}!`);
-      return page.getByText("Too long to send");
+      return page.getByText("Shorten or split it");
     },
     async "ChatScreen-photoError"({ page }) {
       await pressButtons(page, "Back", /^Anxiety/);
