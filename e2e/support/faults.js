@@ -1,5 +1,18 @@
 import { expect } from "@playwright/test";
 
+const releaseByPage = new WeakMap();
+
+/** Leaves requests that match `urlPattern` unanswered until failHeldRequests(). */
+export function holdRequests(page, urlPattern) {
+  const release = new Promise((resolve) => releaseByPage.set(page, resolve));
+  return page.route(urlPattern, (route) => release.then(() => route.abort()));
+}
+
+/** Aborts the requests of holdRequests(), and later ones that match its pattern. */
+export function failHeldRequests(page) {
+  releaseByPage.get(page)();
+}
+
 /** Runs in the page: removes the dialer. expo-linking parses a URL before opening it. */
 export function rejectPhoneUrls() {
   globalThis.URL = class extends URL {

@@ -1,4 +1,5 @@
 import { createTestMember } from "@porchside/dev/testing/index.js";
+import { failHeldRequests, holdRequests } from "../../support/faults.js";
 import { goOffline } from "../../support/index.js";
 import {
   createReportParticipants,
@@ -14,18 +15,16 @@ import { openProfile, pressButtons } from "../steps.js";
  */
 function createLoadEntries(name, urlPattern, openView) {
   return {
-    async [`${name}-loading`]({ startApp, moderator, pendingRoutes }) {
+    async [`${name}-loading`]({ startApp, moderator }) {
       const page = await startApp({
         member: moderator,
-        beforeLoad: (newPage) =>
-          newPage.route(urlPattern, (route) => pendingRoutes.push(route)),
+        beforeLoad: (newPage) => holdRequests(newPage, urlPattern),
       });
       await openView?.(page);
       return page.getByRole("progressbar");
     },
-    async [`${name}-error`]({ page, pendingRoutes }) {
-      await page.route(urlPattern, (route) => route.abort());
-      await Promise.all(pendingRoutes.splice(0).map((route) => route.abort()));
+    [`${name}-error`]({ page }) {
+      failHeldRequests(page);
       return page.getByRole("heading", { name: "We couldn’t load this" });
     },
     async [`${name}-offline`]({ page }) {
@@ -42,7 +41,7 @@ export const loadFailureJourney = {
     );
     const message = await author.sendMessageOrThrow(author.rooms.main, "Hello");
     await reportMessage(reporter, message, "spam");
-    return { moderator, pendingRoutes: [] };
+    return { moderator };
   },
   entries: {
     ...createLoadEntries("RoomsScreen", /\/rooms$/),

@@ -18,7 +18,7 @@ import {
 
 export const moderationJourney = {
   async setUp(server) {
-    const { members } = await seedSampleData(server);
+    const { members, messages } = await seedSampleData(server);
     const author = await createTestMember(server, { displayName: LONG_NAME });
     const { photo_path } = (await author.uploadPhoto()).body;
     const message = await author.sendMessageOrThrow(
@@ -27,7 +27,7 @@ export const moderationJourney = {
       { photo_path }
     );
     await reportMessage(members.maya, message, "explicit");
-    return { moderator: members.moderator };
+    return { moderator: members.moderator, messages };
   },
   entries: {
     async ReportsScreen({ startApp, moderator }) {
@@ -70,10 +70,17 @@ export const moderationJourney = {
       await goOffline(page);
       return page.getByText("Self-harm risk");
     },
-    async "ReportContextScreen-noAccess"({ server, startApp, moderator }) {
+    async "ReportContextScreen-reviewed"({ startApp, moderator, messages }) {
       const page = await startApp({ member: moderator });
       await selectTab(page, "Reports");
       await pressButtons(page, "See context");
+      await moderator.requestOrThrow(
+        "POST",
+        `/moderation/messages/${messages.selfHarmRisk.id}/dismiss`
+      );
+      return page.getByText("This report is closed");
+    },
+    async "ReportContextScreen-noAccess"({ page, server, moderator }) {
       await runAdminCommand(server, "revoke-moderator", moderator.email);
       return page.getByRole("heading", { name: "For moderators only" });
     },

@@ -15,6 +15,7 @@ import {
   getConversationCard,
   pickPhoto,
 } from "../../support/composer.js";
+import { failHeldRequests, holdRequests } from "../../support/faults.js";
 import { getButton, goOffline } from "../../support/index.js";
 import { selectTab } from "../../support/safety.js";
 import {
@@ -84,9 +85,13 @@ export const sendingJourney = {
       await page.getByLabel("Mark as sensitive").click();
       return page.getByText("Photo attached");
     },
-    async "ChatScreen-failedSend"({ page }) {
-      await page.route("**/media**", (route) => route.abort());
+    async "ChatScreen-uploading"({ page }) {
+      await holdRequests(page, /\/media$/);
       await pressButtons(page, "Send");
+      return page.getByText("Uploading photo");
+    },
+    async "ChatScreen-failedSend"({ page }) {
+      failHeldRequests(page);
       return page.getByText("Not sent – tap to retry");
     },
     async "ChatScreen-emptyThread"({ page }) {
@@ -102,8 +107,8 @@ export const sendingJourney = {
       await sendText(page, "Are you there?");
       return getButton(page, "Discard");
     },
+    "MessagesScreen-unsent": createPressEntry(["Back"], "You: Are you there?"),
     async "ChatScreen-waitingSend"({ page }) {
-      await pressButtons(page, "Back");
       await openChat(page, "ADHD");
       await page.getByText("It’s quiet here").waitFor();
       await goOffline(page);

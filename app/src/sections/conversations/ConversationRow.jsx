@@ -27,8 +27,18 @@ export const ConversationRow = memo(function ConversationRow({ summary, now }) {
     return summary.is_request ? "request" : null;
   }
 
+  function formatPendingPreview(entry) {
+    if (!entry) return t("empty");
+    const preview = formatMessagePreview({
+      ...entry,
+      status: "visible",
+      photo_path: entry.photo?.uri,
+    });
+    return t("ownPreview", { preview });
+  }
+
   function formatPreview() {
-    if (!message) return t("empty");
+    if (!message) return formatPendingPreview(pendingMessages.at(-1));
     const preview = formatMessagePreview(message);
     if (message.status !== "visible") return preview;
     if (message.sender.id === user?.id) return t("ownPreview", { preview });

@@ -29,7 +29,6 @@ export function Header({
   onBack,
   onTitlePress,
   titleActionLabel,
-  action,
   isTransparent,
 }) {
   const { t } = useTranslation(undefined, { keyPrefix: "base" });
@@ -82,7 +81,6 @@ export function Header({
             </Touchable>
           )}
         </View>
-        {action}
       </View>
     </View>
   );

@@ -12,12 +12,7 @@ import { Header } from "./Header.jsx";
  * The frame of a screen: artwork, centered column and header. The header shows
  * a back button with `onBack` and the logo without. Other props go to Header.
  */
-export function Screen({
-  headerAction,
-  isHeaderTransparent,
-  children,
-  ...headerProps
-}) {
+export function Screen({ isHeaderTransparent, children, ...headerProps }) {
   const styles = useStyles();
   // The tab navigator draws one background behind its screens and its bar.
   const hasBackground = useContext(BottomTabBarHeightContext) === undefined;
@@ -25,11 +20,7 @@ export function Screen({
     <View style={[styles.fill, hasBackground && styles.background]}>
       {hasBackground && <WaveBackground />}
       <Column style={styles.fill}>
-        <Header
-          action={headerAction}
-          isTransparent={isHeaderTransparent}
-          {...headerProps}
-        />
+        <Header isTransparent={isHeaderTransparent} {...headerProps} />
         {children}
       </Column>
     </View>
