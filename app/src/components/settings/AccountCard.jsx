@@ -30,7 +30,12 @@ export function AccountCard({ user, onOpenProfile }) {
       >
         <Avatar name={user.display_name} size={56} />
         <View style={styles.texts}>
-          <Text variant={isLongName ? "body" : "title"} weight="semibold">
+          <Text
+            variant={isLongName ? "body" : "title"}
+            weight="semibold"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {user.display_name}
           </Text>
           <Text variant="secondary" color="textMuted">
