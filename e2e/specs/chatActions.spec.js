@@ -1,7 +1,6 @@
 import { fillConversation } from "@porchside/dev/testing/index.js";
 import {
   getActionSheet,
-  getButton,
   getMessageList,
   getMessageRow,
   openActionSheet,
@@ -9,7 +8,13 @@ import {
   selectMessageAction,
   sendText,
 } from "../support/chat.js";
-import { expect, getApiProxy, longPress, test } from "../support/index.js";
+import {
+  expect,
+  getButton,
+  getApiProxy,
+  longPress,
+  test,
+} from "../support/index.js";
 
 test("shows reactions at once and live, rolls a failed one back, and offers none during a suspension", async ({
   createMember,

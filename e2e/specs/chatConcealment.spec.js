@@ -1,11 +1,16 @@
 import {
-  getButton,
   getMessageRow,
   openActionSheet,
   openChat,
   sendText,
 } from "../support/chat.js";
-import { expect, goOffline, goOnline, test } from "../support/index.js";
+import {
+  expect,
+  getButton,
+  goOffline,
+  goOnline,
+  test,
+} from "../support/index.js";
 
 test("keeps a sensitive message out of the document until it is revealed, also after an offline restart", async ({
   createMember,

@@ -1,6 +1,5 @@
 import { fillConversation } from "@porchside/dev/testing/index.js";
 import {
-  getButton,
   getMessageList,
   getMessageRow,
   getStableTop,
@@ -9,7 +8,13 @@ import {
 } from "../support/chat.js";
 import { countRowRenders, recordRowRenders } from "../support/chatRenders.js";
 import { getComposerInput } from "../support/composer.js";
-import { expect, goOffline, goOnline, test } from "../support/index.js";
+import {
+  expect,
+  getButton,
+  goOffline,
+  goOnline,
+  test,
+} from "../support/index.js";
 
 const isOlderPageUrl = (url) => Boolean(url.searchParams.get("before"));
 

@@ -1,7 +1,6 @@
 import { fillConversation } from "@porchside/dev/testing/index.js";
 import {
   getActionSheet,
-  getButton,
   getMessageRow,
   getStableTop,
   openChat,
@@ -9,14 +8,14 @@ import {
   sendText,
 } from "../support/chat.js";
 import { getComposerInput } from "../support/composer.js";
-import { expect, goOffline, goOnline, test } from "../support/index.js";
-
-async function pressUntilFocused(locator, key) {
-  await expect(async () => {
-    await locator.page().keyboard.press(key);
-    await expect(locator).toBeFocused({ timeout: 50 });
-  }).toPass({ intervals: [0], timeout: 10_000 });
-}
+import {
+  expect,
+  getButton,
+  goOffline,
+  goOnline,
+  test,
+} from "../support/index.js";
+import { focusWithTabKey } from "../support/keyboard.js";
 
 test("acceptance 4: a room message and a reaction, sent by keyboard alone, arrive without a refresh", async ({
   createMember,
@@ -33,9 +32,9 @@ test("acceptance 4: a room message and a reaction, sent by keyboard alone, arriv
     })
   );
 
-  await pressUntilFocused(getComposerInput(senderPage), "Tab");
+  await focusWithTabKey(getComposerInput(senderPage));
   await senderPage.keyboard.type("Hello");
-  await pressUntilFocused(getButton(senderPage, "Send"), "Tab");
+  await focusWithTabKey(getButton(senderPage, "Send"));
   await senderPage.keyboard.press("Enter");
 
   const row = getMessageRow(readerPage, "Hello");
@@ -46,9 +45,9 @@ test("acceptance 4: a room message and a reaction, sent by keyboard alone, arriv
   ).toHaveAccessibleName("juniper says: Hello");
 
   const actionsButton = getButton(row, "Actions for message from juniper");
-  await pressUntilFocused(actionsButton, "Tab");
+  await focusWithTabKey(actionsButton);
   await readerPage.keyboard.press("Enter");
-  await pressUntilFocused(getButton(getActionSheet(readerPage), "Hug"), "Tab");
+  await focusWithTabKey(getButton(getActionSheet(readerPage), "Hug"));
   await readerPage.keyboard.press("Enter");
   await expect(actionsButton).toBeFocused();
   await expect(getButton(senderPage, "Hug, 1 reaction")).toHaveAttribute(

@@ -1,11 +1,16 @@
 import { fillConversation } from "@porchside/dev/testing/index.js";
 import {
-  getButton,
   getMessageRow,
   openChat,
   scrollUntilVisible,
 } from "../support/chat.js";
-import { expect, goOffline, goOnline, test } from "../support/index.js";
+import {
+  expect,
+  getButton,
+  goOffline,
+  goOnline,
+  test,
+} from "../support/index.js";
 import { setAppState } from "../support/settings.js";
 
 // Runs in the page. Returns the last line of the row that holds the focus.
