@@ -66,6 +66,9 @@ test("keeps the scroll position for older pages and for others' messages, and re
 
   const retryButton = page.getByRole("button", { name: /^Earlier messages/ });
   await scrollUntilVisible(retryButton, -1500);
+  await getMessageList(page).evaluate((list) => {
+    list.scrollTop = 0;
+  });
   const anchorRow = getMessageRow(page, "Message 83");
   const anchorTop = await getStableTop(anchorRow);
   await page.unroute(isOlderPageUrl);

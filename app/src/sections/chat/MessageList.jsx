@@ -19,6 +19,7 @@ import {
 } from "#hooks";
 import { SIZES, SPACING } from "#styles";
 import {
+  getSizeClass,
   isDayStart,
   isOwnItem,
   isPendingItem,
@@ -151,6 +152,9 @@ export function MessageList({ chat, messageWindow }) {
         aria-label={t("name")}
         data={items}
         keyExtractor={getItemKey}
+        // After an older page, FlashList briefly uses the type's average height for
+        // the top row, and the list can move by what that row exceeds it.
+        getItemType={getSizeClass}
         renderItem={renderItem}
         CellRendererComponent={ListCell}
         maintainVisibleContentPosition={SCROLL_ANCHORING}

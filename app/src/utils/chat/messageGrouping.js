@@ -4,6 +4,7 @@ import dayjs from "dayjs";
 // An item of the message list is a stored Message or a send queue entry.
 
 const MAX_GROUP_INTERVAL_MS = 5 * MINUTE_MS;
+const TYPICAL_LINE_LENGTH = 32;
 
 /** Returns true when `item` is a send queue entry. */
 export function isPendingItem(item) {
@@ -32,6 +33,19 @@ export function selectUnreadMessages(messages, sequenceNumber, viewerId) {
 /** Returns false when `item` is removed or deleted, or has lost its only photo. */
 export function hasMessageContent(item) {
   return Boolean(item.body || item.photo_path || item.photo);
+}
+
+/** Returns a class that items of similar height share: "photo", or the line count's logarithm. */
+export function getSizeClass(item) {
+  if (item.photo_path || item.photo) return "photo";
+  const lineCount = (item.body ?? "")
+    .split("\n")
+    .reduce(
+      (count, line) =>
+        count + 1 + Math.floor(line.length / TYPICAL_LINE_LENGTH),
+      0
+    );
+  return Math.ceil(Math.log2(lineCount));
 }
 
 /** Returns true when `item` is the first of its day, given the `previous` item. */
