@@ -99,8 +99,10 @@ test("delivers a rotated 4000x3000 photo upright at 1200x1600 after an offline r
 
   await goOnline(page);
   await expect(getConversationCard(page, "Main")).toContainText("You: Photo");
+  await expect
+    .poll(() => fetchMessages(member, member.rooms.main))
+    .toMatchObject([{ photo_width: 1200, photo_height: 1600 }]);
   const messages = await fetchMessages(member, member.rooms.main);
-  expect(messages).toMatchObject([{ photo_width: 1200, photo_height: 1600 }]);
   const image = sharp(
     await member.requestOrThrow("GET", `/media/${messages[0].photo_path}`)
   );
