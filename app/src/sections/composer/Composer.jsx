@@ -36,7 +36,7 @@ export function Composer({ conversation }) {
           name={conversation.title ?? conversation.member.display_name}
         />
       ) : (
-        <ScrollView alwaysBounceVertical={false}>
+        <ScrollView role="group" tabIndex={0} alwaysBounceVertical={false}>
           {conversation.is_read_only ? (
             <Banner icon={Lock} title={t("title")} message={t("message")} />
           ) : (
