@@ -115,7 +115,7 @@ export function DeliveryStatus({ entry, isExplained, ...handlers }) {
   }
 }
 
-const useStyles = createThemedStyles(({ colors, outline }) => {
+const useStyles = createThemedStyles(({ colors, dark, outline }) => {
   const failure = {
     ...outline,
     maxWidth: "100%",
@@ -136,7 +136,7 @@ const useStyles = createThemedStyles(({ colors, outline }) => {
       height: 6,
       overflow: "hidden",
       borderRadius: RADII.pill,
-      backgroundColor: colors.surface,
+      backgroundColor: dark ? colors.divider : colors.surface,
     },
     progress: { height: "100%", backgroundColor: colors.accent },
     failureText: { flexShrink: 1 },
