@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import copy from "../../locales/en/device.json";
+import copy from "../../locales/en.json";
 import { createKeyedMutex } from "../../utils/data/tasks.js";
 import { createMarkerFile } from "./createMarkerFile.js";
 
@@ -27,7 +27,7 @@ Notifications.setNotificationHandler({
 async function createChannel() {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: copy.notificationChannel,
+    name: copy.device.notificationChannel,
     importance: Notifications.AndroidImportance.HIGH,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE,
   });
