@@ -46,7 +46,6 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: "latest" },
     rules: {
-      "import/export": "off",
       "import/named": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-named-as-default": "off",

@@ -22,6 +22,11 @@ export const ERROR_STATUSES = {
   service_unavailable: 503,
 };
 
+/** Returns true when the error `code` means that the person may not join. */
+export function isRefusalCode(code) {
+  return code === "under_18" || code === "outside_us";
+}
+
 export const ROOM_TITLES = {
   main: "Main",
   anxiety: "Anxiety",
@@ -49,4 +54,10 @@ export const FORMER_MEMBER = Object.freeze({
   id: null,
   display_name: "Former member",
   role: "member",
+});
+
+/** The other member of a thread that is no longer accessible. */
+export const UNAVAILABLE_MEMBER = Object.freeze({
+  ...FORMER_MEMBER,
+  display_name: "Unavailable member",
 });

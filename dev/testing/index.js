@@ -8,7 +8,7 @@ export {
   requestSignInCode,
   signIn,
 } from "./member.js";
-export { createTestPhoto } from "./photo.js";
+export { createOversizedPng, createTestPhoto } from "./photo.js";
 export { createScratchDatabase, createScratchDirectory } from "./scratch.js";
 export { runAdminCommand, startServerProcess } from "./serverProcess.js";
 export { startTcpProxy } from "./tcpProxy.js";

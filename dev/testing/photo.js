@@ -1,3 +1,4 @@
+import { crc32 } from "node:zlib";
 import sharp from "sharp";
 
 const SUNRISE_SVG = `
@@ -36,4 +37,14 @@ export function createTestPhoto({
     .resize(width, height)
     .toFormat(format)
     .toBuffer();
+}
+
+/** Returns a small PNG that declares `dimension` by `dimension` pixels. */
+export async function createOversizedPng(dimension) {
+  const bytes = await createTestPhoto({ format: "png" });
+  // The IHDR chunk has its type at 12, width at 16, height at 20 and CRC at 29.
+  bytes.writeUInt32BE(dimension, 16);
+  bytes.writeUInt32BE(dimension, 20);
+  bytes.writeUInt32BE(crc32(bytes.subarray(12, 29)), 29);
+  return bytes;
 }

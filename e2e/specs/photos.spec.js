@@ -1,5 +1,7 @@
-import { crc32 } from "node:zlib";
-import { createTestPhoto } from "@porchside/dev/testing/index.js";
+import {
+  createOversizedPng,
+  createTestPhoto,
+} from "@porchside/dev/testing/index.js";
 import sharp from "sharp";
 import {
   fetchMessages,
@@ -18,15 +20,6 @@ const RETRY_LABEL = "Not sent – tap to retry";
 
 const getStoredPhotos = (page) =>
   page.evaluate(() => globalThis.porchsideDev.getPhotoFileNames());
-
-/** Returns a small PNG whose IHDR chunk declares `dimension` by `dimension` pixels. */
-async function createOversizedPng(dimension) {
-  const png = await createTestPhoto({ format: "png" });
-  png.writeUInt32BE(dimension, 16);
-  png.writeUInt32BE(dimension, 20);
-  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
-  return png;
-}
 
 test("acceptance 10: refuses a 12 MB image with a size message", async ({
   createMember,

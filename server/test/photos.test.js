@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { createHash } from "node:crypto";
 import { describe, it } from "node:test";
-import { crc32 } from "node:zlib";
 
 import sharp from "sharp";
 
@@ -11,6 +10,7 @@ import {
   countOutcomes,
   createMembers,
   createTestMember,
+  createOversizedPng,
   createTestPhoto,
   holdLocks,
   startSuiteServer,
@@ -25,15 +25,6 @@ function createBlankImage(width, height, channels = 3) {
       background: { r: 0, g: 0, b: 0, alpha: 0 },
     },
   });
-}
-
-async function createPngDeclaringSize(dimension) {
-  const bytes = await createTestPhoto({ format: "png" });
-  // The IHDR chunk has its type at 12, width at 16, height at 20 and CRC at 29.
-  bytes.writeUInt32BE(dimension, 16);
-  bytes.writeUInt32BE(dimension, 20);
-  bytes.writeUInt32BE(crc32(bytes.subarray(12, 29)), 29);
-  return bytes;
 }
 
 async function createTruncatedPhoto(format) {
@@ -171,7 +162,7 @@ describe("photos", async () => {
     );
     for (const dimension of [5001, 30_000]) {
       assertError(
-        await member.uploadPhoto(await createPngDeclaringSize(dimension)),
+        await member.uploadPhoto(await createOversizedPng(dimension)),
         "payload_too_large",
         { message: "That photo is too large. The limit is 25 megapixels." }
       );

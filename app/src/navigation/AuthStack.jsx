@@ -1,3 +1,4 @@
+import { isRefusalCode } from "@porchside/common";
 import { createStackNavigator } from "@react-navigation/stack";
 
 import { useSession } from "#hooks";
@@ -8,7 +9,6 @@ import {
   SignInScreen,
   WelcomeScreen,
 } from "#screens";
-import { isRefusalCode } from "#utils";
 
 import { useStackOptions } from "./useStackOptions.js";
 

@@ -3,4 +3,3 @@ export * from "./chat/index.js";
 export * from "./crisis/index.js";
 export * from "./moderation/index.js";
 export * from "./safety/index.js";
-export * from "./settings/index.js";

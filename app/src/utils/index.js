@@ -1,5 +1,4 @@
 export * from "./base/index.js";
 export * from "./chat/index.js";
 export * from "./crisis/index.js";
-export * from "./data/index.js";
 export * from "./device/index.js";

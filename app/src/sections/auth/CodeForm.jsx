@@ -1,4 +1,8 @@
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_TTL_MS } from "@porchside/common";
+import {
+  isRefusalCode,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_TTL_MS,
+} from "@porchside/common";
 import MailOpen from "lucide-react-native/icons/mail-open";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +16,7 @@ import {
   Text,
 } from "#components";
 import { useVerifyCode } from "#hooks";
-import { formatDuration, isRefusalCode } from "#utils";
+import { formatDuration } from "#utils";
 
 import { CodeInput } from "./CodeInput.jsx";
 import { ResendCodeButton } from "./ResendCodeButton.jsx";

@@ -1,4 +1,4 @@
-import { FORMER_MEMBER } from "@porchside/common";
+import { UNAVAILABLE_MEMBER } from "@porchside/common";
 
 import { queryKeys } from "../../services/api/queryKeys.js";
 import { subscribeToValue } from "../../stores/subscribeToValue.js";
@@ -10,7 +10,7 @@ const PLACEHOLDER_THREAD = {
   kind: "dm",
   room_id: null,
   title: null,
-  member: { ...FORMER_MEMBER, display_name: "Unavailable member" },
+  member: UNAVAILABLE_MEMBER,
   is_request: false,
   is_read_only: false,
   is_local: true,

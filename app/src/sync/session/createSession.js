@@ -1,8 +1,8 @@
+import { isRefusalCode } from "@porchside/common";
+
 import { createApi } from "../../services/api/index.js";
 import { resetMemberStores } from "../../stores/createStores.js";
 import { ignoreError } from "../../utils/data/tasks.js";
-
-const REFUSAL_CODES = ["under_18", "outside_us"];
 
 /**
  * Owns the token and the user. `onOpen(storedValues)` runs before a session
@@ -119,7 +119,7 @@ export function createSession(context, { onOpen, onClose }) {
       try {
         await setUser(await api.account.acceptAgreement(fields));
       } catch (error) {
-        if (REFUSAL_CODES.includes(error.code)) await closeSession(error.code);
+        if (isRefusalCode(error.code)) await closeSession(error.code);
         throw error;
       }
     },

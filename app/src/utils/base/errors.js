@@ -19,8 +19,3 @@ export function getErrorMessage(error) {
   const hasMemberMessage = code in ERROR_STATUSES && code !== "invalid_request";
   return hasMemberMessage ? message : t("unexpected");
 }
-
-/** Returns true when the error `code` means that the person may not join. */
-export function isRefusalCode(code) {
-  return code === "under_18" || code === "outside_us";
-}
