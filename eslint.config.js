@@ -45,9 +45,10 @@ export default defineConfig([
   expoConfig,
   {
     languageOptions: { ecmaVersion: "latest" },
+    // Imports are checked against the workspaces only, which keeps lint fast.
+    settings: { "import/ignore": ["node_modules/(?!@porchside/)"] },
     rules: {
       "import/named": "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
       "prefer-const": "error",
@@ -77,6 +78,7 @@ export default defineConfig([
     files: ["{app,common,server}/**/*.{js,jsx}"],
     ignores: TEST_FILES,
     rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
         {
@@ -100,14 +102,25 @@ export default defineConfig([
       "no-restricted-imports": [
         "error",
         {
-          name: "react-native",
-          importNames: ["Alert", "Modal"],
-          message: "Native overlays cover the 988 button. Use Sheet or Dialog.",
-        },
-        {
-          name: "lucide-react-native",
-          message:
-            "Import lucide-react-native/icons/NAME to keep the bundle small.",
+          paths: [
+            {
+              name: "react-native",
+              importNames: ["Alert", "Modal"],
+              message:
+                "Native overlays cover the 988 button. Use Sheet or Dialog.",
+            },
+            {
+              name: "lucide-react-native",
+              message:
+                "Import lucide-react-native/icons/NAME to keep the bundle small.",
+            },
+          ],
+          patterns: [
+            {
+              group: ["@porchside/*", "!@porchside/common"],
+              message: "Production code imports no workspace except common.",
+            },
+          ],
         },
       ],
       "no-restricted-syntax": [
