@@ -1,16 +1,20 @@
+import { setTimeout as delay } from "node:timers/promises";
+
 import { ROOM_PUSH_INTERVAL_MS } from "@porchside/common";
 
 import {
   claimPushRange,
   claimRecipients,
-  selectDueMembers,
+  selectDueUserIds,
   selectPendingMessages,
   selectReplies,
 } from "../queries/notifications.js";
 import { serializeNotification } from "../serializers/notifications.js";
 import { addMilliseconds } from "../utils/time.js";
 
-const RECIPIENT_BATCH_SIZE = 500;
+// Short, spaced batches leave the database and the event loop free for sends.
+const RECIPIENT_BATCH_SIZE = 150;
+const BATCH_DELAY_MS = 5;
 
 export async function listPendingNotifications({ pool }, viewer) {
   const rows = await selectPendingMessages(pool, viewer.id);
@@ -62,9 +66,9 @@ export async function dispatchPushes(context, conversationId) {
     await sendPushes(context, replyDispatch, [recipient_id]);
   }
 
-  const members = await selectDueMembers(pool, dispatch);
-  const userIds = members.map((member) => member.user_id);
+  const userIds = await selectDueUserIds(pool, dispatch);
   while (userIds.length > 0) {
     await sendPushes(context, dispatch, userIds.splice(-RECIPIENT_BATCH_SIZE));
+    if (userIds.length > 0) await delay(BATCH_DELAY_MS);
   }
 }

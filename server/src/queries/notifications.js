@@ -57,12 +57,15 @@ export function selectReplies(database, { conversationId, first, last }) {
 }
 
 /** Returns the members who accept a push from the conversation at `dueAt`. */
-export function selectDueMembers(database, { conversationId, dueAt }) {
-  return queryRows(
+export async function selectDueUserIds(database, { conversationId, dueAt }) {
+  // One JSON value: parsing a row per member would stall the event loop.
+  const row = await queryRow(
     database,
-    `SELECT cursor.user_id FROM ${CURSOR_SOURCE} WHERE ${IS_DUE}`,
+    `SELECT coalesce(json_agg(cursor.user_id), '[]') AS user_ids
+     FROM ${CURSOR_SOURCE} WHERE ${IS_DUE}`,
     [conversationId, dueAt]
   );
+  return row.user_ids;
 }
 
 /**
