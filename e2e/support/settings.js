@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 /** Returns the value of a setting or record of the device fakes. */
-export function getDeviceValue(page, name) {
+function getDeviceValue(page, name) {
   return page.evaluate((key) => globalThis.porchsideDev[key], name);
 }
 

@@ -1,6 +1,5 @@
 export * from "./auth/index.js";
 export * from "./chat/index.js";
-export * from "./composer/index.js";
 export * from "./conversations/index.js";
 export * from "./moderation/index.js";
 export * from "./resources/index.js";

@@ -90,7 +90,6 @@ export function createRuntime(services) {
     api,
     queryClient,
     stores,
-    subscribeToEvent,
     pushGateway: context.pushGateway,
     session: context.session,
     setPreference: context.preferences.setPreference,

@@ -5,15 +5,15 @@ import { SPACING } from "#styles";
 import { Icon, Text } from "../base/index.js";
 
 /** A small line beneath a bubble: an optional `icon`, `text` and an optional `detail`. */
-export function MessageCaption({ icon, text, detail, color = "textMuted" }) {
+export function MessageCaption({ icon, text, detail }) {
   return (
     <View style={styles.caption}>
-      {icon && <Icon icon={icon} color={color} size={13} />}
-      <Text variant="caption" weight={icon && "medium"} color={color}>
+      {icon && <Icon icon={icon} color="textMuted" size={13} />}
+      <Text variant="caption" weight={icon && "medium"} color="textMuted">
         {text}
       </Text>
       {detail && (
-        <Text variant="caption" color={color} style={styles.detail}>
+        <Text variant="caption" color="textMuted" style={styles.detail}>
           {detail}
         </Text>
       )}

@@ -5,14 +5,9 @@ import { SPACING } from "#styles";
 import { Text } from "./Text.jsx";
 
 /** The heading above a group of cards. */
-export function SectionTitle({ children, style }) {
+export function SectionTitle({ children }) {
   return (
-    <Text
-      role="heading"
-      aria-level={2}
-      weight="semibold"
-      style={[styles.title, style]}
-    >
+    <Text role="heading" aria-level={2} weight="semibold" style={styles.title}>
       {children}
     </Text>
   );

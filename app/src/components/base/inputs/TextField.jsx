@@ -29,7 +29,6 @@ export function TextField({
   isInvalid = Boolean(error),
   icon,
   characterLimit,
-  onBlur,
   style,
   ...inputProps
 }) {
@@ -39,11 +38,6 @@ export function TextField({
   const descriptionId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(inputProps.value);
-
-  function handleBlur() {
-    setIsFocused(false);
-    onBlur?.();
-  }
 
   return (
     <View style={[styles.field, style]}>
@@ -88,7 +82,7 @@ export function TextField({
           // On iOS, a parent follows the caret only if the input does not scroll.
           scrollEnabled={inputProps.rows !== undefined}
           onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
+          onBlur={() => setIsFocused(false)}
           style={[
             styles.input,
             icon && styles.indented,

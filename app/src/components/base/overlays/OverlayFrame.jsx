@@ -42,10 +42,10 @@ export function OverlayFrame({
   useEffect(() => {
     progress.set(
       withSpring(isOpen ? 1 : 0, SPRING, (isFinished) => {
-        if (isFinished && !isOpen) scheduleOnRN(onExited, id);
+        if (isFinished && !isOpen) scheduleOnRN(onExited);
       })
     );
-  }, [id, isOpen, onExited, progress]);
+  }, [isOpen, onExited, progress]);
 
   useEffect(() => {
     if (!isTopmost) return;
