@@ -1,4 +1,5 @@
 export * from "./auth/index.js";
+export * from "./base/index.js";
 export * from "./chat/index.js";
 export * from "./composer/index.js";
 export * from "./conversations/index.js";

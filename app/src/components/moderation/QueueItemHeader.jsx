@@ -4,11 +4,10 @@ import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatRelativeTime } from "#utils";
+import { countReasons, formatRelativeTime } from "#utils";
 
 import { Tag } from "../base/display/Tag.jsx";
 import { Text } from "../base/display/Text.jsx";
-import { countReasons } from "./countReasons.js";
 import { ReasonTag } from "./ReasonTag.jsx";
 
 /** The reasons, state, report count and age at `now` of a QueueItem. */

@@ -1,5 +1,4 @@
 export * from "./AuthorRecord.jsx";
-export * from "./countReasons.js";
 export * from "./MessageExcerpt.jsx";
 export * from "./MessagePanel.jsx";
 export * from "./QueueItemHeader.jsx";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { selectUnreadMessages } from "#utils";
-import { useIsAppActive } from "../settings/useIsAppActive.js";
+import { useIsAppActive } from "../runtime/useIsAppActive.js";
 
 const createVisit = (conversation, isAppActive) => ({
   isAppActive,

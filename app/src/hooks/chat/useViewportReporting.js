@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useRuntime } from "../runtime/index.js";
-import { useIsAppActive } from "../settings/useIsAppActive.js";
+import { useIsAppActive } from "../runtime/useIsAppActive.js";
 
 // An older page loads once the viewport is within this many rows of the start.
 const PREFETCH_ROW_COUNT = 10;

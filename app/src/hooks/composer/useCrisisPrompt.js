@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { hasCrisisPhrase } from "#utils";
 
-import { useDebouncedEffect } from "./useDebouncedEffect.js";
+import { useDebouncedEffect } from "../base/useDebouncedEffect.js";
 
 // Waiting for a pause keeps "want to die" in "want to diet" from matching.
 const DEBOUNCE_DELAY_MS = 700;

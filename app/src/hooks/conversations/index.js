@@ -1,3 +1,2 @@
-export * from "./useCurrentTime.js";
 export * from "./useMemberSearch.js";
 export * from "./useUnreadThreadCount.js";

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { useDebouncedEffect } from "../composer/useDebouncedEffect.js";
+import { useDebouncedEffect } from "../base/useDebouncedEffect.js";
 import { queryKeys, useApi } from "../runtime/index.js";
 
 const DEBOUNCE_DELAY_MS = 250;

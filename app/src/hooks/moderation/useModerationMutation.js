@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { showToast } from "#utils";
 
 import { queryKeys, useApi } from "../runtime/index.js";
-import { useOverlayMutation } from "../safety/useOverlayMutation.js";
+import { useOverlayMutation } from "../base/useOverlayMutation.js";
 
 /**
  * Returns `{submitAction, isPending, error}` for a moderator's action on

@@ -3,6 +3,7 @@ export { RuntimeProvider } from "./RuntimeProvider.jsx";
 export * from "./useConnection.js";
 export * from "./useConversations.js";
 export * from "./useDraft.js";
+export * from "./useIsAppActive.js";
 export * from "./useMessageWindow.js";
 export * from "./useOpenConversation.js";
 export * from "./usePhotoSource.js";

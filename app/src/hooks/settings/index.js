@@ -3,7 +3,6 @@ export * from "./useAppLock.js";
 export * from "./useDataExport.js";
 export * from "./useDeleteAccountForm.js";
 export * from "./useDeviceAuthentication.js";
-export * from "./useIsAppActive.js";
 export * from "./useNotificationDismissal.js";
 export * from "./useNotificationPermission.js";
 export * from "./useNotificationPreferences.js";

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { useServices } from "../runtime/index.js";
-import { useIsAppActive } from "./useIsAppActive.js";
+import { useIsAppActive } from "../runtime/useIsAppActive.js";
 
 /**
  * Returns `{permission, requestPermission}`. `permission` is null until it is

@@ -1,4 +1,3 @@
-import { countReasons } from "#components";
 import { DismissDialog } from "#dialogs";
 import { useQueueItem } from "#hooks";
 import {
@@ -6,6 +5,7 @@ import {
   SendSupportSheet,
   SuspendAuthorSheet,
 } from "#sheets";
+import { countReasons } from "#utils";
 
 // A sanction for self_harm_risk requires an explicit choice.
 function suggestReason({ reports }) {

@@ -1,2 +1,2 @@
-export * from "./messageGrouping.js";
+export * from "./messageItems.js";
 export * from "./messagePreview.js";

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 
-import { useServices } from "../runtime/index.js";
+import { useServices } from "./useRuntime.js";
 
 /** Returns false in the background, in the app switcher and under a system prompt. */
 export function useIsAppActive() {
