@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING, useTheme } from "#styles";
 
+import { SkeletonGroup } from "../base/feedback/SkeletonGroup.jsx";
 import { Skeleton } from "../base/index.js";
 import { AVATAR_SIZE } from "./metrics.js";
 
@@ -17,17 +17,10 @@ const BUBBLES = [
 
 /** The loading state of the message list. */
 export function ChatSkeleton() {
-  const { t } = useTranslation(undefined, { keyPrefix: "base" });
   const { colors, elevation } = useTheme();
   const surface = { ...elevation, backgroundColor: colors.surface };
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("loading")}
-      tabIndex={0}
-      style={styles.list}
-    >
+    <SkeletonGroup tabIndex={0} style={styles.list}>
       {BUBBLES.map(({ isOwn, ...size }, index) => (
         <View key={index} style={[styles.row, isOwn && styles.ownRow]}>
           {!isOwn && (
@@ -40,7 +33,7 @@ export function ChatSkeleton() {
           <Skeleton {...size} style={surface} />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

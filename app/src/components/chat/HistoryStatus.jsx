@@ -1,16 +1,16 @@
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
-import { createThemedStyles, RADII, SPACING, useTheme } from "#styles";
+import { createThemedStyles, RADII, SPACING } from "#styles";
 
+import { Spinner } from "../base/feedback/Spinner.jsx";
 import { Button } from "../base/index.js";
 
 /** The progress of an older page, or its retry button, positioned over the list. */
 export function HistoryStatus({ hasFailed, onRetry }) {
   const { t } = useTranslation(undefined, { keyPrefix: "chat.list" });
   const styles = useStyles();
-  const { colors } = useTheme();
   return hasFailed ? (
     <Button
       label={t("retryOlder")}
@@ -27,7 +27,7 @@ export function HistoryStatus({ hasFailed, onRetry }) {
       aria-label={t("loadingOlder")}
       style={[styles.status, styles.spinner]}
     >
-      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Spinner />
     </View>
   );
 }

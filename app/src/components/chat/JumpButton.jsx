@@ -2,15 +2,15 @@ import { MAX_UNREAD_COUNT } from "@porchside/common";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 import {
   createThemedStyles,
   MAX_CHROME_FONT_SCALE,
   RADII,
   SIZES,
   SPACING,
-  useTheme,
 } from "#styles";
+
+import { Spinner } from "../base/feedback/Spinner.jsx";
 import { CountBadge, Icon, Text, Touchable } from "../base/index.js";
 
 /** The floating button that scrolls to the end, with the `count` of unseen messages. */
@@ -36,7 +36,6 @@ export function JumpToLatestButton({ count, onPress }) {
 export function JumpToUnreadButton({ count, isBusy, isBelowStatus, onPress }) {
   const { t } = useTranslation(undefined, { keyPrefix: "chat.list" });
   const styles = useStyles();
-  const { colors } = useTheme();
   const label =
     count < MAX_UNREAD_COUNT
       ? t("jumpToUnread", { count })
@@ -57,11 +56,7 @@ export function JumpToUnreadButton({ count, isBusy, isBelowStatus, onPress }) {
       >
         {t("unread")}
       </Text>
-      {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors.accent} />
-      ) : (
-        <Icon icon={ArrowUp} color="accent" size={20} />
-      )}
+      {isBusy ? <Spinner /> : <Icon icon={ArrowUp} color="accent" size={20} />}
     </Touchable>
   );
 }

@@ -2,10 +2,11 @@ import { Image } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { SPACING, useTheme } from "#styles";
+import { SPACING } from "#styles";
 
+import { Spinner } from "../base/feedback/Spinner.jsx";
 import { Icon, Text } from "../base/index.js";
 
 /**
@@ -15,7 +16,6 @@ import { Icon, Text } from "../base/index.js";
  */
 export function PhotoImage({ color, failureText, onError, ...imageProps }) {
   const { t } = useTranslation(undefined, { keyPrefix: "chat.photo" });
-  const { colors } = useTheme();
   const [status, setStatus] = useState("loading");
 
   function handleError() {
@@ -25,9 +25,7 @@ export function PhotoImage({ color, failureText, onError, ...imageProps }) {
 
   return (
     <View style={styles.frame}>
-      {status === "loading" && (
-        <ActivityIndicator aria-hidden color={colors[color]} />
-      )}
+      {status === "loading" && <Spinner color={color} />}
       {status === "failed" ? (
         <>
           <Icon icon={ImageOff} color={color} />

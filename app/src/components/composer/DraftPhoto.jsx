@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { RADII, SPACING, useTheme } from "#styles";
+import { RADII, SPACING } from "#styles";
 
+import { Spinner } from "../base/feedback/Spinner.jsx";
 import { LiveText, Text } from "../base/index.js";
 import { ComposerAccessory } from "./ComposerAccessory.jsx";
 
@@ -12,18 +13,9 @@ const THUMBNAIL_SIZE = 56;
 /** The draft's photo at `uri` with Remove, or progress while `uri` is null. */
 export function DraftPhoto({ uri, onRemove }) {
   const { t } = useTranslation(undefined, { keyPrefix: "composer.photo" });
-  const { colors } = useTheme();
   if (!uri) {
     return (
-      <ComposerAccessory
-        leading={
-          <ActivityIndicator
-            aria-hidden
-            color={colors.accent}
-            style={styles.thumbnail}
-          />
-        }
-      >
+      <ComposerAccessory leading={<Spinner style={styles.thumbnail} />}>
         <Text variant="secondary" color="textMuted">
           {t("preparing")}
         </Text>

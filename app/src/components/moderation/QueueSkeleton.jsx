@@ -1,22 +1,15 @@
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { RADII, SIZES, SPACING } from "#styles";
 
 import { Skeleton } from "../base/feedback/Skeleton.jsx";
+import { SkeletonGroup } from "../base/feedback/SkeletonGroup.jsx";
 import { Card } from "../base/layout/Card.jsx";
 
 /** The loading state of the report queue. */
 export function QueueSkeleton() {
-  const { t } = useTranslation(undefined, { keyPrefix: "base" });
   return (
-    <View
-      accessible
-      role="progressbar"
-      tabIndex={0}
-      aria-label={t("loading")}
-      style={styles.list}
-    >
+    <SkeletonGroup tabIndex={0} style={styles.list}>
       {[0, 1].map((index) => (
         <Card key={index}>
           <Skeleton width={120} height={24} />
@@ -25,7 +18,7 @@ export function QueueSkeleton() {
           <Skeleton height={SIZES.touchTarget} radius={RADII.control} />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -9,6 +9,7 @@ import { Avatar } from "../base/display/Avatar.jsx";
 import { Tag } from "../base/display/Tag.jsx";
 import { Text } from "../base/display/Text.jsx";
 import { Skeleton } from "../base/feedback/Skeleton.jsx";
+import { SkeletonGroup } from "../base/feedback/SkeletonGroup.jsx";
 
 const AVATAR_SIZE = 80;
 
@@ -35,20 +36,14 @@ export function ProfileSummary({ member }) {
 
 /** The loading state of a ProfileSummary and its two buttons. */
 export function ProfileSkeleton() {
-  const { t } = useTranslation(undefined, { keyPrefix: "base" });
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t("loading")}
-      style={styles.summary}
-    >
+    <SkeletonGroup style={styles.summary}>
       <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={RADII.pill} />
       <Skeleton width={140} height={23} />
       <Skeleton width={110} />
       <Skeleton width="100%" height={SIZES.button} radius={RADII.control} />
       <Skeleton width="100%" height={SIZES.button} radius={RADII.control} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

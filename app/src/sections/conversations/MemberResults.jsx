@@ -1,6 +1,6 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import {
   Card,
@@ -10,9 +10,10 @@ import {
   MemberRow,
   QueryState,
   SkeletonList,
+  Spinner,
 } from "#components";
 import { useMemberSearch, useOpenThread } from "#hooks";
-import { SPACING, useTheme } from "#styles";
+import { SPACING } from "#styles";
 import { getErrorMessage } from "#utils";
 
 /** The members who match `term`. A refusal appears under the member concerned. */
@@ -20,7 +21,6 @@ export function MemberResults({ term, onOpenThread }) {
   const { t } = useTranslation(undefined, {
     keyPrefix: "conversations.newMessage",
   });
-  const { colors } = useTheme();
   const query = useMemberSearch(term);
   const { mutate, isPending, error, variables: selectedId } = useOpenThread();
 
@@ -38,9 +38,7 @@ export function MemberResults({ term, onOpenThread }) {
           name={name}
           subtitle={role === "moderator" && t("moderator")}
 
-          trailing={
-            isBusy && <ActivityIndicator aria-hidden color={colors.accent} />
-          }
+          trailing={isBusy && <Spinner />}
           hasChevron={!isBusy}
           aria-busy={isBusy}
           onPress={() => openThread(id)}

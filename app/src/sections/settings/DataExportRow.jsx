@@ -1,15 +1,12 @@
 import Download from "lucide-react-native/icons/download";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 
-import { ListRow, SettingsTile } from "#components";
+import { ListRow, SettingsTile, Spinner } from "#components";
 import { useDataExport } from "#hooks";
-import { useTheme } from "#styles";
 
 /** The "Download my data" row. */
 export function DataExportRow() {
   const { t } = useTranslation(undefined, { keyPrefix: "settings.export" });
-  const { colors } = useTheme();
   const { mutate, isPending } = useDataExport();
 
   function exportData() {
@@ -21,9 +18,7 @@ export function DataExportRow() {
       title={t("title")}
       subtitle={t(isPending ? "busy" : "hint")}
       leading={<SettingsTile icon={Download} tone="blue" />}
-      trailing={
-        isPending && <ActivityIndicator aria-hidden color={colors.accent} />
-      }
+      trailing={isPending && <Spinner />}
       aria-busy={isPending}
       onPress={exportData}
     />

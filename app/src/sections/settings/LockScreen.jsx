@@ -2,13 +2,7 @@ import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  BaseLayer,
-  Button,
-  EmptyState,
-  Screen,
-  ScrollContent,
-} from "#components";
+import { Button, StatusPage } from "#components";
 import {
   useDeviceAuthentication,
   useIsAppActive,
@@ -46,19 +40,13 @@ export function LockScreen({ onUnlock }) {
   }, [authenticate, isAppActive]);
 
   return (
-    <BaseLayer>
-      <Screen title={t("appName")} isHeaderTransparent>
-        <ScrollContent>
-          <EmptyState
-            icon={LockKeyhole}
-            title={t("title")}
-            message={t(result === "failed" ? "failed" : "message")}
-            isLive
-          >
-            <Button label={t("unlock")} onPress={authenticate} />
-          </EmptyState>
-        </ScrollContent>
-      </Screen>
-    </BaseLayer>
+    <StatusPage
+      icon={LockKeyhole}
+      title={t("title")}
+      message={t(result === "failed" ? "failed" : "message")}
+      isHeaderTransparent
+    >
+      <Button label={t("unlock")} onPress={authenticate} />
+    </StatusPage>
   );
 }

@@ -2,31 +2,18 @@ import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import { Component } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  BaseLayer,
-  Button,
-  EmptyState,
-  Screen,
-  ScrollContent,
-} from "#components";
+import { Button, StatusPage } from "#components";
 
 function CrashScreen({ onRetry }) {
   const { t } = useTranslation(undefined, { keyPrefix: "shell" });
   return (
-    <BaseLayer>
-      <Screen title={t("appName")}>
-        <ScrollContent>
-          <EmptyState
-            icon={HeartHandshake}
-            title={t("crash.title")}
-            message={t("crash.message")}
-            isLive
-          >
-            <Button label={t("crash.retry")} onPress={onRetry} />
-          </EmptyState>
-        </ScrollContent>
-      </Screen>
-    </BaseLayer>
+    <StatusPage
+      icon={HeartHandshake}
+      title={t("crash.title")}
+      message={t("crash.message")}
+    >
+      <Button label={t("crash.retry")} onPress={onRetry} />
+    </StatusPage>
   );
 }
 

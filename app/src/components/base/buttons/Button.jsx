@@ -1,10 +1,9 @@
-import { ActivityIndicator } from "react-native";
-
-import { createThemedStyles, RADII, SIZES, SPACING, useTheme } from "#styles";
+import { createThemedStyles, RADII, SIZES, SPACING } from "#styles";
 
 import { AccentGradient } from "../artwork/AccentGradient.jsx";
 import { Icon } from "../display/Icon.jsx";
 import { Text } from "../display/Text.jsx";
+import { Spinner } from "../feedback/Spinner.jsx";
 import { Touchable } from "./Touchable.jsx";
 
 const LABEL_COLOR_BY_VARIANT = {
@@ -27,7 +26,6 @@ export function Button({
   ...props
 }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const color = LABEL_COLOR_BY_VARIANT[variant];
   return (
     <Touchable
@@ -42,7 +40,7 @@ export function Button({
       {...props}
     >
       {variant === "gradient" && <AccentGradient style={styles.fill} />}
-      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {isBusy && <Spinner color={color} />}
       {icon && !isBusy && (
         <Icon icon={icon} color={color} size={isCompact ? 18 : 20} />
       )}

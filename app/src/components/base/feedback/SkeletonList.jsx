@@ -1,22 +1,15 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "#styles";
 
 import { Card } from "../layout/Card.jsx";
 import { Skeleton } from "./Skeleton.jsx";
+import { SkeletonGroup } from "./SkeletonGroup.jsx";
 
 /** The loading state of a list of cards. */
 export function SkeletonList({ rowCount = 5, style }) {
-  const { t } = useTranslation(undefined, { keyPrefix: "base" });
   return (
-    <View
-      accessible
-      role="progressbar"
-      tabIndex={0}
-      aria-label={t("loading")}
-      style={[styles.list, style]}
-    >
+    <SkeletonGroup tabIndex={0} style={[styles.list, style]}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={styles.row}>
           <Skeleton width={48} height={48} />
@@ -26,7 +19,7 @@ export function SkeletonList({ rowCount = 5, style }) {
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
