@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage, showToast } from "#utils";
+import { showErrorToast, showToast } from "#utils";
 
 import { hasDraftContent } from "../../sync/sending/createDrafts.js";
 import { useRuntime } from "../runtime/index.js";
@@ -15,8 +15,7 @@ export function useMessageCommands() {
       try {
         await messages.toggleReaction(message, emoji);
       } catch (error) {
-        if (error.code === "session_ended") return;
-        showToast(t("reactions.failed", { cause: getErrorMessage(error) }));
+        showErrorToast(error, (cause) => t("reactions.failed", { cause }));
       }
     },
 

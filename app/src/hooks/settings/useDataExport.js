@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage, showToast } from "#utils";
+import { showErrorToast } from "#utils";
 
 import { useRuntime } from "../runtime/index.js";
 
@@ -17,8 +17,7 @@ export function useDataExport() {
         await api.account.exportData()
       ),
     onError(error) {
-      if (error.code === "session_ended") return;
-      showToast(t("failure", { cause: getErrorMessage(error) }));
+      showErrorToast(error, (cause) => t("failure", { cause }));
     },
   });
 }

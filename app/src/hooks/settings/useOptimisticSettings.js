@@ -1,7 +1,7 @@
 import { useMutation, useMutationState } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { getErrorMessage, showToast } from "#utils";
+import { showErrorToast } from "#utils";
 
 /**
  * Returns `[values, setValue(name, value)]`, where `values` is `savedValues`
@@ -16,8 +16,7 @@ export function useOptimisticSettings({ scopeId, savedValues, saveValue }) {
     scope: { id: scopeId },
     mutationFn: ([name, value]) => saveValue(name, value),
     onError(error) {
-      if (error.code === "session_ended") return;
-      showToast(t("saveFailure", { cause: getErrorMessage(error) }));
+      showErrorToast(error, (cause) => t("saveFailure", { cause }));
     },
   });
   const pendingEntries = useMutationState({

@@ -1,3 +1,4 @@
 export * from "./useContactLink.js";
 export * from "./useCrisisSheet.js";
+export * from "./useMailLink.js";
 export * from "./usePreferredTheme.js";

@@ -1,3 +1,4 @@
+import { PUBLIC_PAGE_PATHS } from "@porchside/common";
 import { useState } from "react";
 
 import { createContactUrl } from "#utils";
@@ -9,7 +10,7 @@ import { useServices } from "../runtime/index.js";
  * browser. `failedContact` is the latest contact if it did not open.
  */
 export function useContactLink() {
-  const { links } = useServices();
+  const { apiUrl, links } = useServices();
   const [failedContact, setFailedContact] = useState(null);
 
   async function openContact(contact) {
@@ -21,5 +22,9 @@ export function useContactLink() {
     }
   }
 
-  return { openContact, failedContact };
+  /** Opens one of the server's pages. `page` is a key of PUBLIC_PAGE_PATHS. */
+  const openPublicPage = (page) =>
+    openContact({ kind: "link", value: apiUrl + PUBLIC_PAGE_PATHS[page] });
+
+  return { openContact, openPublicPage, failedContact };
 }

@@ -1,17 +1,15 @@
-import { PUBLIC_PAGE_PATHS } from "@porchside/common";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Text, Touchable } from "#components";
-import { useContactLink, useServices } from "#hooks";
+import { useContactLink } from "#hooks";
 import { ContactFallback } from "#sheets";
 import { SIZES, SPACING } from "#styles";
 
 /** The age limit, and links to the server's Privacy and Terms pages. */
 export function PolicyLinks() {
   const { t } = useTranslation(undefined, { keyPrefix: "auth.welcome" });
-  const { apiUrl } = useServices();
-  const { openContact, failedContact } = useContactLink();
+  const { openPublicPage, failedContact } = useContactLink();
   return (
     <>
       <View style={styles.row}>
@@ -22,12 +20,7 @@ export function PolicyLinks() {
           <Touchable
             key={page}
             role="link"
-            onPress={() =>
-              openContact({
-                kind: "link",
-                value: apiUrl + PUBLIC_PAGE_PATHS[page],
-              })
-            }
+            onPress={() => openPublicPage(page)}
             style={styles.link}
           >
             <Text

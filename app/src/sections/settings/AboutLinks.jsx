@@ -1,4 +1,3 @@
-import { PUBLIC_PAGE_PATHS } from "@porchside/common";
 import Eraser from "lucide-react-native/icons/eraser";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import FileLock from "lucide-react-native/icons/file-lock";
@@ -9,9 +8,8 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 
 import { Card, Icon, ListRow, SettingsTile } from "#components";
-import { useContactLink, useResources, useServices } from "#hooks";
+import { useContactLink, useMailLink, useResources } from "#hooks";
 import { ContactFallback } from "#sheets";
-import { showToast } from "#utils";
 
 const ICON_BY_PAGE = {
   contact: HandHelping,
@@ -35,21 +33,9 @@ function LinkRow({ icon, ...rowProps }) {
 /** Links to the support address and to the server's public pages. */
 export function AboutLinks() {
   const { t } = useTranslation(undefined, { keyPrefix: "settings.about" });
-  const { apiUrl, clipboard, links } = useServices();
   const { supportEmail } = useResources();
-  const { openContact, failedContact } = useContactLink();
-
-  async function emailSupport() {
-    try {
-      await links.openUrl(`mailto:${supportEmail}`);
-    } catch {
-      await clipboard.copyText(supportEmail);
-      showToast(t("supportCopied"));
-    }
-  }
-
-  const openPage = (page) =>
-    openContact({ kind: "link", value: apiUrl + PUBLIC_PAGE_PATHS[page] });
+  const { openPublicPage, failedContact } = useContactLink();
+  const emailSupport = useMailLink(supportEmail, t("supportCopied"));
 
   return (
     <>
@@ -67,7 +53,7 @@ export function AboutLinks() {
             key={page}
             icon={icon}
             title={t(`pages.${page}`)}
-            onPress={() => openPage(page)}
+            onPress={() => openPublicPage(page)}
           />
         ))}
       </Card>

@@ -2,8 +2,8 @@ import { MAX_PHOTO_BYTES } from "@porchside/common";
 import { Image } from "expo-image";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
-import uuid from "react-native-uuid";
 
+import { createId } from "../../utils/data/createId.js";
 import { isTruncatedJpeg } from "../../utils/device/index.js";
 import {
   calculateUploadSize,
@@ -48,7 +48,7 @@ export function createPhotos(fileStore) {
       const { uri, width, height } = await image.saveAsync(encoding);
       try {
         if ((await fileStore.getTemporaryFileSize(uri)) <= MAX_PHOTO_BYTES) {
-          const fileName = `${uuid.v4()}.${encoding.format}`;
+          const fileName = `${createId()}.${encoding.format}`;
           await fileStore.saveFile(uri, fileName);
           return { uri: fileName, width, height };
         }

@@ -3,21 +3,11 @@ import Phone from "lucide-react-native/icons/phone";
 import { useTranslation } from "react-i18next";
 
 import { Button, ListRow, NoticeCard, Sheet } from "#components";
-import { useCrisisSheet, useServices } from "#hooks";
-import { showToast } from "#utils";
+import { useCrisisSheet, useMailLink } from "#hooks";
 
 function AppealLink({ email }) {
   const { t } = useTranslation(undefined, { keyPrefix: "safety.notices" });
-  const { links, clipboard } = useServices();
-
-  async function openMailApp() {
-    try {
-      await links.openUrl(`mailto:${email}`);
-    } catch {
-      await clipboard.copyText(email);
-      showToast(t("addressCopied"));
-    }
-  }
+  const openMailApp = useMailLink(email, t("addressCopied"));
 
   return (
     <ListRow
