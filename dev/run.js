@@ -83,7 +83,7 @@ async function runDevEnvironment() {
   const dataSettings = await prepareDevData({
     dataDirectory: DEV_DATA_DIRECTORY,
     shouldReset: values.reset,
-    seed(settings) {
+    seedData(settings) {
       console.log("Creating the sample members and conversations…");
       return seedDatabase(settings);
     },

@@ -71,14 +71,19 @@ export function createMemorySocketServer(sender) {
   const clients = [];
   let revision = 0;
 
-  function broadcast(name, payload) {
+  function broadcastEvent(name, payload) {
     if (!server.isSilent)
       clients.forEach((client) => client.deliverEvent(name, payload));
   }
 
   function broadcastChange(name, { id, conversation_id }, fields) {
     revision += 1;
-    broadcast(name, { conversation_id, message_id: id, revision, ...fields });
+    broadcastEvent(name, {
+      conversation_id,
+      message_id: id,
+      revision,
+      ...fields,
+    });
   }
 
   function storeMessage(payload) {
@@ -95,7 +100,7 @@ export function createMemorySocketServer(sender) {
       viewer_reactions: [],
     };
     server.messages.push(message);
-    broadcast(EVENTS.messageNew, message);
+    broadcastEvent(EVENTS.messageNew, message);
     return message;
   }
 

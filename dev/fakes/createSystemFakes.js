@@ -73,7 +73,7 @@ export function createSystemFakes(presets) {
     },
     biometrics: {
       isAvailable: async () => controls.hasBiometrics,
-      async authenticate(promptMessage) {
+      async authenticateUser(promptMessage) {
         controls.biometricsPrompts.push(promptMessage);
         return controls.biometricsResult;
       },

@@ -15,9 +15,9 @@ const MEETING_URL = "https://meet.example.com/porchside-weekly";
 export async function seedSampleData(server) {
   const members = {};
   const messages = {};
-  for (const { minutesAgo, run } of TIMELINE) {
+  for (const { minutesAgo, runStep } of TIMELINE) {
     server.clock.advance(-minutesAgo * MINUTE_MS);
-    await run({ server, members, messages });
+    await runStep({ server, members, messages });
     server.clock.advance(minutesAgo * MINUTE_MS);
   }
   await server.pool.query("UPDATE resources SET value = $2 WHERE id = $1", [

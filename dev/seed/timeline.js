@@ -6,13 +6,13 @@ import { MODERATOR_ACTIONS, REPORTS } from "./moderation.js";
 import { ROOM_MESSAGES } from "./rooms.js";
 import { THREADS } from "./threads.js";
 
-// A step is `{minutesAgo, run(state)}`. `state` holds the `members` and
+// A step is `{minutesAgo, runStep(state)}`. `state` holds the `members` and
 // `messages` that earlier steps created, by key.
 
 function createSignUpStep([memberKey, { displayName, role, joinedDaysAgo }]) {
   return {
     minutesAgo: (joinedDaysAgo * DAY_MS) / MINUTE_MS,
-    async run({ server, members }) {
+    async runStep({ server, members }) {
       members[memberKey] = await createTestMember(server, {
         email: getSampleEmail(memberKey),
         displayName,
@@ -32,7 +32,7 @@ function createMessageStep(entry, getConversationId) {
   const { key, replyTo, isSensitive, hasPhoto, reactions = {} } = options;
   return {
     minutesAgo,
-    async run({ members, messages }) {
+    async runStep({ members, messages }) {
       const sender = members[memberKey];
       const message = await sender.sendMessageOrThrow(
         await getConversationId(members),
@@ -68,7 +68,7 @@ function createThreadSteps({ memberKeys: [firstKey, secondKey], messages }) {
 function createReportStep({ minutesAgo, memberKey, messageKey, ...body }) {
   return {
     minutesAgo,
-    run: ({ members, messages }) =>
+    runStep: ({ members, messages }) =>
       members[memberKey].requestOrThrow(
         "POST",
         `/messages/${messages[messageKey].id}/reports`,
@@ -80,7 +80,7 @@ function createReportStep({ minutesAgo, memberKey, messageKey, ...body }) {
 function createActionStep({ minutesAgo, messageKey, action, ...body }) {
   return {
     minutesAgo,
-    run: ({ members, messages }) =>
+    runStep: ({ members, messages }) =>
       members.moderator.requestOrThrow(
         "POST",
         `/moderation/messages/${messages[messageKey].id}/${action}`,
@@ -114,5 +114,5 @@ export const TIMELINE = [
   ...THREADS.flatMap(createThreadSteps),
   ...REPORTS.map(createReportStep),
   ...MODERATOR_ACTIONS.map(createActionStep),
-  { minutesAgo: 80, run: markConversationsRead },
+  { minutesAgo: 80, runStep: markConversationsRead },
 ].sort((first, second) => second.minutesAgo - first.minutesAgo);

@@ -20,10 +20,10 @@ function createInitialState() {
 
 /**
  * Returns the server settings of the database and media that belong to
- * `dataDirectory`. They are first created and passed to `seed` when they are
+ * `dataDirectory`. They are first created and passed to `seedData` when they are
  * missing, when an earlier seed was interrupted, or when `shouldReset` is set.
  */
-export async function prepareDevData({ dataDirectory, shouldReset, seed }) {
+export async function prepareDevData({ dataDirectory, shouldReset, seedData }) {
   const statePath = path.join(dataDirectory, "state.json");
   const state = fs.existsSync(statePath)
     ? JSON.parse(fs.readFileSync(statePath))
@@ -46,7 +46,7 @@ export async function prepareDevData({ dataDirectory, shouldReset, seed }) {
     await dropDatabase(client, state.databaseName);
     await createDatabase(client, state.databaseName);
   });
-  await seed(settings);
+  await seedData(settings);
   saveState(true);
   return settings;
 }

@@ -36,11 +36,11 @@ function spawnDevCommand(t, env) {
     exitCode,
     output,
   }));
-  function stop() {
+  function stopProcess() {
     child.kill("SIGTERM");
     return result;
   }
-  t.after(stop);
+  t.after(stopProcess);
 
   async function waitForOutput(pattern) {
     const match = await waitUntil(
@@ -52,7 +52,7 @@ function spawnDevCommand(t, env) {
     );
     return match[1];
   }
-  return { result, stop, waitForOutput };
+  return { result, stopProcess, waitForOutput };
 }
 
 async function signInWithPrintedCode(command, email) {
@@ -73,7 +73,7 @@ it("seeds, serves the app and the inbox, stops on SIGTERM and keeps its data", a
   const env = { DEV_DATA_DIRECTORY: await createScratchDirectory() };
   let command = spawnDevCommand(t, env);
   t.after(async () => {
-    await command.stop();
+    await command.stopProcess();
     const statePath = path.join(env.DEV_DATA_DIRECTORY, "state.json");
     const { databaseName } = JSON.parse(await readFile(statePath));
     await withMaintenanceClient((client) => dropDatabase(client, databaseName));
@@ -112,7 +112,7 @@ it("seeds, serves the app and the inbox, stops on SIGTERM and keeps its data", a
   const appUrl = await command.waitForOutput(/App +(\S+)\n/);
   assert.match(await fetchText(appUrl), /<title>Porchside<\/title>/);
 
-  await command.stop();
+  await command.stopProcess();
   command = spawnDevCommand(t, env);
   const server = { url: await command.waitForOutput(/API +(\S+)\n/) };
   const { body } = await createTestClient(server, member.token).request(

@@ -3,7 +3,7 @@ export function createBlocks({ api, changeLog, receiver, synchronizer }) {
   async function applyBlockChange(memberId, isBlocked) {
     if (isBlocked) await receiver.receiveBlock(memberId);
     else changeLog.recordUnblock(memberId);
-    synchronizer.synchronize();
+    synchronizer.synchronizeState();
   }
 
   return {

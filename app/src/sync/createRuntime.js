@@ -33,7 +33,7 @@ export function createRuntime(services) {
   const api = createApi({
     baseUrl: services.apiUrl,
     getToken: () => context.session.getToken(),
-    onUnauthorized: () => context.session.expire(),
+    onUnauthorized: () => context.session.expireSession(),
   });
   let stopMemberTasks = null;
   let stopDeviceTasks = null;
@@ -64,8 +64,8 @@ export function createRuntime(services) {
   context.blocks = createBlocks(context);
 
   function startMemberSync(storedValues) {
-    context.windowCache.restore(storedValues);
-    context.drafts.restore(storedValues);
+    context.windowCache.restoreWindows(storedValues);
+    context.drafts.restoreDrafts(storedValues);
     stopMemberTasks = combineCleanups([
       persistQueries(context, storedValues),
       context.readCursors.start(storedValues),
@@ -76,7 +76,7 @@ export function createRuntime(services) {
       context.synchronizer.start(),
       context.connection.start(),
       context.lists.start(),
-      context.changeLog.clear,
+      context.changeLog.clearChanges,
     ]);
   }
 
@@ -93,7 +93,7 @@ export function createRuntime(services) {
     pushGateway: context.pushGateway,
     session: context.session,
     setPreference: context.preferences.setPreference,
-    synchronize: context.synchronizer.synchronize,
+    synchronizeState: context.synchronizer.synchronizeState,
     sendQueue: context.sendQueue,
     drafts: context.drafts,
     blocks: context.blocks,
@@ -117,7 +117,7 @@ export function createRuntime(services) {
         () => controller.abort(),
       ]);
       await context.preferences.loadDeviceValues();
-      await context.session.restore(controller.signal);
+      await context.session.restoreSession(controller.signal);
     },
 
     /** Ends all activity and keeps the stored data for the next `start`. */

@@ -31,7 +31,7 @@ export function createSynchronizer(context) {
   } = context;
   const { changeLog, windowCache, history, lists, readCursors, drafts } =
     context;
-  const retryTimer = createTimer(synchronize);
+  const retryTimer = createTimer(synchronizeState);
 
   const getOpenConversationId = () =>
     stores.messages.getState().openConversationId;
@@ -59,7 +59,7 @@ export function createSynchronizer(context) {
   async function refreshConversations(otherConversationIds) {
     await verifyBlocks();
     await Promise.all([
-      readCursors.sendCursors().then(lists.refresh),
+      readCursors.sendCursors().then(lists.refreshSummaries),
       catchUpWindows([getOpenConversationId(), ...otherConversationIds]),
     ]);
   }
@@ -76,8 +76,8 @@ export function createSynchronizer(context) {
   }
 
   /** Refetches everything that events keep current, and repeats after a failure. */
-  async function synchronize() {
-    retryTimer.cancel();
+  async function synchronizeState() {
+    retryTimer.cancelCall();
     const { installationId, platform } = stores.device.getState();
     EVENT_DRIVEN_KEYS.forEach((queryKey) =>
       queryClient.invalidateQueries({ queryKey })
@@ -91,12 +91,12 @@ export function createSynchronizer(context) {
       results.some(({ status }) => status === "rejected") &&
       connection.isConnected()
     ) {
-      retryTimer.schedule(RETRY_DELAY_MS * (1 + Math.random()));
+      retryTimer.scheduleCall(RETRY_DELAY_MS * (1 + Math.random()));
     }
   }
 
   function handleForegroundChange(isForeground) {
-    if (!isForeground) memberStorage.flush();
+    if (!isForeground) memberStorage.flushWrites();
     else if (canRefresh()) {
       session.refreshUser().catch(ignoreError);
       refreshConversations([]).then(catchUpUnlistedWindows).catch(ignoreError);
@@ -121,13 +121,13 @@ export function createSynchronizer(context) {
   }
 
   return {
-    synchronize,
+    synchronizeState,
 
     start() {
       const intervalId = setInterval(refreshOpenConversation, MINUTE_MS);
       return combineCleanups([
         connection.subscribeToStatus((isConnected) =>
-          isConnected ? synchronize() : retryTimer.cancel()
+          isConnected ? synchronizeState() : retryTimer.cancelCall()
         ),
         subscribeToValue(
           stores.device,
@@ -135,7 +135,7 @@ export function createSynchronizer(context) {
           handleForegroundChange
         ),
         () => clearInterval(intervalId),
-        retryTimer.cancel,
+        retryTimer.cancelCall,
       ]);
     },
 

@@ -23,11 +23,11 @@ test.each([
 });
 
 test.each([{ success: true }, { success: false, error: "user_cancel" }])(
-  "authenticate allows the passcode and returns $success",
+  "authenticateUser allows the passcode and returns $success",
   async (result) => {
     authenticateAsync.mockResolvedValue(result);
 
-    expect(await biometrics.authenticate("Unlock")).toBe(result.success);
+    expect(await biometrics.authenticateUser("Unlock")).toBe(result.success);
     expect(authenticateAsync).toHaveBeenCalledWith({
       promptMessage: "Unlock",
       disableDeviceFallback: false,

@@ -156,7 +156,7 @@ describe("background task", () => {
     const requests = mockPendingNotifications();
     await services.notifications.showNotification(notifications[0]);
     await services.tokenStore.deleteToken();
-    await createMemberStorage(services.storage).erase();
+    await createMemberStorage(services.storage).eraseValues();
 
     expect(await runTask()).toBe(BackgroundTaskResult.Success);
 

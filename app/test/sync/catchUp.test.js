@@ -42,7 +42,7 @@ test("replaces a message removed while offline and erases its text from storage"
   const message = await peer.sendMessageOrThrow(roomId, "abusive text");
   (await device.openConversation(roomId))();
   setOnline(false);
-  await device.restart();
+  await device.restartApp();
   assert.match(await device.readStorage(), /abusive text/);
   await removeMessage(message);
   setOnline(true);
@@ -112,7 +112,7 @@ test("pages back to the row on screen, discards older pages and stores 50 messag
   assert.deepEqual(device.getBodies(threadId), expectedBodies);
 
   setOnline(false);
-  await device.restart();
+  await device.restartApp();
   assert.deepEqual(device.getBodies(threadId), expectedBodies.slice(50));
 });
 
@@ -147,7 +147,7 @@ test("runs a postponed catch-up when the member leaves the conversation", async 
   transport.interceptEvent = dropPacket;
   await peer.requestOrThrow("DELETE", `/messages/${message.id}`);
   await insertMessages(threadId, peer, 1001);
-  await device.runtime.synchronize();
+  await device.runtime.synchronizeState();
 
   closeConversation();
   await waitUntil(() => device.getBodies(threadId).at(-1) === "Message 1001");
@@ -167,7 +167,7 @@ test("keeps a fetched quote offline and drops it after a missed removal", async 
   assert.equal(getQuote(), undefined);
   await device.runtime.messages.loadQuote(roomId, original.id);
   setOnline(false);
-  await device.restart();
+  await device.restartApp();
   assert.equal(getQuote().body, "quoted text");
 
   await removeMessage(original);
@@ -179,7 +179,9 @@ test("keeps a fetched quote offline and drops it after a missed removal", async 
 test("stores the windows of the 20 latest threads only", async (t) => {
   const { peer, threadId, device } = await startFixture(t);
   await peer.sendMessageOrThrow(threadId, "Hello");
-  await device.openConversation(peer.rooms.main).then((close) => close());
+  await device
+    .openConversation(peer.rooms.main)
+    .then((closeConversation) => closeConversation());
   const page = await device.runtime.api.messages.getPage(threadId);
   device.runtime.api.messages.getPage = async (id) => ({
     ...page,
@@ -192,7 +194,7 @@ test("stores the windows of the 20 latest threads only", async (t) => {
   );
   for (const id of threadIds) (await device.openConversation(id))();
   device.controls.setOnline(false);
-  await device.restart();
+  await device.restartApp();
   assert.deepEqual(
     Object.keys(device.getState("messages").windows).sort(),
     [peer.rooms.main, ...threadIds.slice(0, 20)].sort()

@@ -176,7 +176,7 @@ function checkConvergence(testContext, weights, recover) {
       steps.deliverReordered(0);
       recover(fixture);
       await waitForConvergence(fixture, sentBodies);
-      await fixture.close();
+      await fixture.closeFixture();
     }
   );
   return fc.assert(property, PARAMETERS);

@@ -24,7 +24,7 @@ test("stores and broadcasts once after a lost acknowledgement and two concurrent
   await device.stop();
   transport.clearFaults();
   await Promise.all([
-    device.restart(),
+    device.restartApp(),
     member.sendMessageOrThrow(threadId, "Once", { client_id }),
   ]);
   await device.sendText(threadId, "Next");
@@ -87,7 +87,7 @@ test("uploads a photo queued before a restart and serves it without a token in t
     photo: await photos.pickPhoto(),
     is_sensitive: true,
   });
-  await device.restart();
+  await device.restartApp();
   setOnline(true);
   await waitForEmptyQueue(device);
   await device.openConversation(threadId);

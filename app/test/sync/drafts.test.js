@@ -19,7 +19,7 @@ test("restores a draft after a restart and discards a whitespace-only one", asyn
   device.runtime.drafts.updateDraft(ROOM_ID, fields);
   device.runtime.drafts.updateDraft("conversation-2", { text: "a" });
   device.runtime.drafts.updateDraft("conversation-2", { text: " \n" });
-  await device.restart();
+  await device.restartApp();
   assert.deepEqual(device.getState("drafts"), {
     [ROOM_ID]: { ...fields, updated_at: new Date().toISOString() },
   });
@@ -86,14 +86,14 @@ test("restores a sent draft only in the queue after a crash between the two writ
   await device.runtime.drafts.updateDraft(ROOM_ID, { text: "Hard night " });
   device.services.storage.removeItem = async () => {};
   await device.runtime.drafts.sendDraft(ROOM_ID);
-  await device.restart();
+  await device.restartApp();
   assert.equal(device.getQueue()[0].body, "Hard night");
   assert.deepEqual(device.getState("drafts"), {});
 });
 
 test("deletes a photo whose picker returns after the session has ended", async (t) => {
   const { device, pickPhoto } = await startMemoryDevice(t);
-  await device.runtime.session.expire();
+  await device.runtime.session.expireSession();
   const photo = await pickPhoto();
   await device.runtime.drafts.updateDraft(ROOM_ID, { photo });
   assert.equal(device.services.photos.files.size, 0);

@@ -32,7 +32,7 @@ test("counts duplicated events once and own messages never, without a request", 
 test("keeps a message that arrives while the list is being fetched", async (t) => {
   const { peer, device, transport } = await startFixture(t);
   const delayed = transport.delayResponse(/rooms/);
-  const synchronization = device.runtime.synchronize();
+  const synchronization = device.runtime.synchronizeState();
   const deliverResponse = await delayed;
   await sendAndWaitForPreview(device, peer, peer.rooms.adhd, "During");
   deliverResponse();
@@ -69,7 +69,7 @@ test("sends a cursor of offline reading after a restart", async (t) => {
   );
   setOnline(false);
   device.runtime.conversations.markRead(threadId, sequence_number);
-  await device.restart();
+  await device.restartApp();
   assert.equal(device.getSummary(threadId).unread_count, 0);
   setOnline(true);
   await waitUntil(async () => {

@@ -25,7 +25,7 @@ test("keeps offline messages waiting across a restart, then sends them in order"
   const { server, device } = await startMemoryDevice(t);
   device.controls.setOnline(false);
   await sendTexts(device, [" one ", "two", "three"]);
-  await device.restart();
+  await device.restartApp();
   assert.deepEqual(getStatuses(device), ["waiting", "waiting", "waiting"]);
 
   device.controls.setOnline(true);
@@ -90,14 +90,14 @@ test("keeps a rejected message until it is discarded and sends the rest", async 
   server.findSendError = ({ body }) =>
     body === "one" ? { code: "blocked" } : null;
   await sendTexts(device, ["one", "two"]);
-  await device.restart();
+  await device.restartApp();
   await flushPromises();
   const [{ client_id, body, status, error }] = device.getQueue();
   assert.deepEqual([body, status, error.code], ["one", "rejected", "blocked"]);
   assert.deepEqual(getBodies(server.sends), ["one", "two"]);
 
   device.runtime.sendQueue.discardMessage(client_id);
-  await device.restart();
+  await device.restartApp();
   assert.deepEqual(device.getQueue(), []);
 });
 

@@ -116,7 +116,7 @@ test("opens cached lists, messages and persisted queries on a cold offline start
     meta: { persist: true },
   });
   setOnline(false);
-  await device.restart();
+  await device.restartApp();
   await assert.rejects(device.runtime.session.refreshUser(), {
     code: "unreachable",
   });
@@ -134,7 +134,7 @@ test("stays signed in while the keychain is locked and connects once it unlocks"
   const { mock } = t.mock.method(device.services.tokenStore, "getToken", () =>
     Promise.reject(new Error("keychain is locked"))
   );
-  await device.restart();
+  await device.restartApp();
   await assert.rejects(device.runtime.session.refreshUser(), {
     code: "unreachable",
   });
@@ -225,7 +225,7 @@ test("retries a refused handshake until the server accepts it", async (t) => {
       await waitUntil(() => member.connectSocket().catch(() => null))
     );
   }
-  await device.restart();
+  await device.restartApp();
   await waitUntil(
     () => device.getState("connection").status === "reconnecting"
   );

@@ -18,7 +18,7 @@ test("ends a suspension at suspended_until while offline", async (t) => {
     status: "suspended",
     suspended_until: new Date(Date.now() + 2 * MINUTE_MS).toISOString(),
   });
-  await device.restart();
+  await device.restartApp();
   await advanceTime(MINUTE_MS);
   assert.equal(device.getState("session").user.status, "suspended");
   await advanceTime(MINUTE_MS);
@@ -46,7 +46,7 @@ test("catches up the open conversation each minute and on foreground, not in the
     "registerPushToken",
     async () => {}
   );
-  await device.runtime.synchronize();
+  await device.runtime.synchronizeState();
   await device.openConversation(ROOM_ID);
   await advanceTime(MINUTE_MS);
   assert.equal(mock.callCount(), 2);

@@ -35,7 +35,7 @@ test("lists a new thread first while its only message is queued, but not for a d
   assert.deepEqual(getThreadIds(device), [otherThreadId]);
 
   await device.runtime.drafts.sendDraft(threadId);
-  await device.restart();
+  await device.restartApp();
   assert.deepEqual(getThreadIds(device), [threadId, otherThreadId]);
   assert.equal(device.getSummary(threadId).member.id, peer.id);
 
@@ -46,12 +46,12 @@ test("lists a new thread first while its only message is queued, but not for a d
   // This response predates the delivery and arrives after it.
   transport.isHttpDown = false;
   const delayedResponse = transport.delayResponse(/GET \/conversations$/);
-  device.runtime.synchronize();
+  device.runtime.synchronizeState();
   const deliverResponse = await delayedResponse;
   setOnline(true);
   await waitUntil(() => device.getQueue().length === 0);
   deliverResponse();
-  await device.runtime.synchronize();
+  await device.runtime.synchronizeState();
   assert.deepEqual(
     getThreads(device),
     await device.runtime.api.conversations.getThreads()
@@ -66,7 +66,7 @@ test("lists a new thread across refetches until its rejected message is discarde
     reply_to_message_id: crypto.randomUUID(),
   });
   const { client_id } = await waitForRejection(device);
-  await device.runtime.synchronize();
+  await device.runtime.synchronizeState();
   assert.equal(device.getSummary(threadId).member.id, peer.id);
 
   device.runtime.sendQueue.discardMessage(client_id);
@@ -87,7 +87,7 @@ for (const blocker of ["member", "peer"]) {
       : device.runtime.blocks.blockMember(peer.id));
     setOnline(true);
     const { client_id } = await waitForRejection(device);
-    await device.runtime.synchronize();
+    await device.runtime.synchronizeState();
 
     assert.deepEqual(getThreadIds(device), [threadId]);
     assert.equal((await fetchConversation(device, threadId)).member.id, null);

@@ -23,8 +23,8 @@ export function useAcceptAgreement({ onError }) {
       }),
     onError,
     onSettled(_data, requestError) {
-      const isAnswered = !requestError || !isTransientError(requestError);
-      if (refusedFields && isAnswered) setRefusedFields(undefined);
+      const hasFinalResponse = !requestError || !isTransientError(requestError);
+      if (refusedFields && hasFinalResponse) setRefusedFields(undefined);
     },
   });
 

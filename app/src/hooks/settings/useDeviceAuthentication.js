@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useServices } from "../runtime/index.js";
 
 /**
- * Returns `{authenticate, result}` for the phone's own unlock prompt. `result`,
+ * Returns `{authenticateUser, result}` for the phone's own unlock prompt. `result`,
  * which `onResult` also receives, is "verified", "failed" or "unavailable" (the
  * phone has no passcode), and undefined until an attempt ends.
  */
@@ -12,14 +12,14 @@ export function useDeviceAuthentication(promptMessage, onResult) {
   const { data, isError, isPending, mutate } = useMutation({
     async mutationFn() {
       if (!(await biometrics.isAvailable())) return "unavailable";
-      const isVerified = await biometrics.authenticate(promptMessage);
+      const isVerified = await biometrics.authenticateUser(promptMessage);
       return isVerified ? "verified" : "failed";
     },
     onSuccess: onResult,
   });
   return {
     result: isError ? "failed" : data,
-    authenticate() {
+    authenticateUser() {
       if (!isPending) mutate();
     },
   };

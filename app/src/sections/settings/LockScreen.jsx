@@ -27,7 +27,7 @@ export function LockScreen({ onUnlock }) {
       showToast(t("disabled"));
     }
   }
-  const { authenticate, result } = useDeviceAuthentication(
+  const { authenticateUser, result } = useDeviceAuthentication(
     t("unlockPrompt"),
     handleResult
   );
@@ -36,8 +36,8 @@ export function LockScreen({ onUnlock }) {
   useEffect(() => {
     if (!isAppActive || hasPromptedRef.current) return;
     hasPromptedRef.current = true;
-    authenticate();
-  }, [authenticate, isAppActive]);
+    authenticateUser();
+  }, [authenticateUser, isAppActive]);
 
   return (
     <StatusPage
@@ -46,7 +46,7 @@ export function LockScreen({ onUnlock }) {
       message={t(result === "failed" ? "failed" : "message")}
       isHeaderTransparent
     >
-      <Button label={t("unlock")} onPress={authenticate} />
+      <Button label={t("unlock")} onPress={authenticateUser} />
     </StatusPage>
   );
 }

@@ -21,7 +21,7 @@ export function PrivacySettings() {
   const [user, setUserField] = useAccountSettings();
   const [concealsPhotos, setConcealsPhotos] = usePreference("concealsPhotos");
   const [isLockEnabled, setIsLockEnabled] = usePreference("isAppLockEnabled");
-  const { authenticate, result } = useDeviceAuthentication(
+  const { authenticateUser, result } = useDeviceAuthentication(
     t("appLockPrompt"),
     (nextResult) => setIsLockEnabled(nextResult === "verified")
   );
@@ -52,7 +52,9 @@ export function PrivacySettings() {
         title={t("appLock")}
         description={t("appLockHint", { minutes: APP_LOCK_TIMEOUT_MINUTES })}
         value={isLockEnabled}
-        onChange={(value) => (value ? authenticate() : setIsLockEnabled(false))}
+        onChange={(value) =>
+          value ? authenticateUser() : setIsLockEnabled(false)
+        }
       >
         {result && result !== "verified" && (
           <Banner

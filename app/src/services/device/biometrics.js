@@ -10,7 +10,7 @@ export const biometrics = {
   isAvailable: async () =>
     (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
 
-  async authenticate(promptMessage) {
+  async authenticateUser(promptMessage) {
     const { success } = await authenticateAsync({
       promptMessage,
       disableDeviceFallback: false,

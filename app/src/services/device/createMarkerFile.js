@@ -8,6 +8,6 @@ export function createMarkerFile(fileName) {
   const getFile = () => new File(Paths.document, fileName);
   return {
     isSet: () => getFile().exists,
-    set: () => getFile().create({ overwrite: true }),
+    setMarker: () => getFile().create({ overwrite: true }),
   };
 }

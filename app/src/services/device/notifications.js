@@ -65,7 +65,7 @@ export const notifications = {
     // Android shows the prompt only after a channel exists.
     await createChannel();
     const { status } = await Notifications.requestPermissionsAsync();
-    promptMarker.set();
+    promptMarker.setMarker();
     return status;
   },
 

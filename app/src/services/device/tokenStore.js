@@ -23,7 +23,7 @@ export const tokenStore = {
   },
 
   async setToken(token) {
-    signInMarker.set();
+    signInMarker.setMarker();
     await SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN_OPTIONS);
   },
 

@@ -26,7 +26,7 @@ export function createConnection({ services, stores, session }) {
 
   function handleInterruption(error) {
     if (error?.code === "unauthorized") {
-      session.expire();
+      session.expireSession();
       return;
     }
     isFirstAttempt = false;
@@ -38,7 +38,7 @@ export function createConnection({ services, stores, session }) {
       MAX_RETRY_DELAY_MS
     );
     retryCount += 1;
-    retryTimer.schedule(delayMs * (0.5 + Math.random()));
+    retryTimer.scheduleCall(delayMs * (0.5 + Math.random()));
   }
 
   function openSocket(token) {
@@ -63,7 +63,7 @@ export function createConnection({ services, stores, session }) {
   }
 
   function closeSocket() {
-    retryTimer.cancel();
+    retryTimer.cancelCall();
     socket?.off().offAny().disconnect();
     socket = null;
   }

@@ -20,12 +20,15 @@ export function createLists(context) {
   const { stores, memberStorage, connection, changeLog, unsentThreads } =
     context;
   const queries = createSummaryQueries(context, applyLocalState);
-  const refreshThrottle = createThrottle(refresh, MIN_REFRESH_INTERVAL_MS);
-  const scheduleRefresh = refreshThrottle.schedule;
-  const retryTimer = createTimer(refresh);
+  const refreshThrottle = createThrottle(
+    refreshSummaries,
+    MIN_REFRESH_INTERVAL_MS
+  );
+  const scheduleRefresh = refreshThrottle.scheduleCall;
+  const retryTimer = createTimer(refreshSummaries);
   const cancelRefresh = combineCleanups([
-    refreshThrottle.cancel,
-    retryTimer.cancel,
+    refreshThrottle.cancelCall,
+    retryTimer.cancelCall,
   ]);
   // Conversations whose unread count needs a refetch once their cursor is sent.
   const partlyReadIds = new Set();
@@ -51,14 +54,14 @@ export function createLists(context) {
   }
 
   /** Refetches all summaries, and repeats after a failure while connected. */
-  async function refresh() {
+  async function refreshSummaries() {
     cancelRefresh();
     try {
       await queries.refetchSummaries();
     } catch {
-      if (connection.isConnected()) retryTimer.schedule(RETRY_DELAY_MS);
+      if (connection.isConnected()) retryTimer.scheduleCall(RETRY_DELAY_MS);
     }
-    await memberStorage.flush();
+    await memberStorage.flushWrites();
   }
 
   const updateAll = (update) =>
@@ -87,7 +90,7 @@ export function createLists(context) {
         unsentThreads.subscribeToChanges(applyQueueChange),
         cancelRefresh,
       ]),
-    refresh,
+    refreshSummaries,
     scheduleRefresh,
     findConversation: queries.findConversation,
 

@@ -18,7 +18,7 @@ export function createReadCursors({ api, stores, memberStorage, lists }) {
 
   function saveCursors(cursors) {
     store.setState(cursors, true);
-    memberStorage.write("readCursors", cursors).catch(ignoreError);
+    memberStorage.writeValue("readCursors", cursors).catch(ignoreError);
   }
 
   async function sendCursor([conversationId, sequenceNumber]) {
@@ -35,7 +35,7 @@ export function createReadCursors({ api, stores, memberStorage, lists }) {
 
   /** Sends the unsent cursors. One that fails stays for the next call. */
   function sendCursors() {
-    sendThrottle.cancel();
+    sendThrottle.cancelCall();
     return runCoalesced("cursors", () =>
       Promise.all(Object.entries(store.getState()).map(sendCursor))
     );
@@ -46,7 +46,7 @@ export function createReadCursors({ api, stores, memberStorage, lists }) {
 
     start(storedValues) {
       store.setState(storedValues.readCursors ?? {}, true);
-      return sendThrottle.cancel;
+      return sendThrottle.cancelCall;
     },
 
     markRead(conversationId, sequenceNumber) {
@@ -58,7 +58,7 @@ export function createReadCursors({ api, stores, memberStorage, lists }) {
       if (sequenceNumber <= currentCursor) return;
       saveCursors({ ...store.getState(), [conversationId]: sequenceNumber });
       lists.applyUnsentCursor(conversationId);
-      if (stores.device.getState().isOnline) sendThrottle.schedule();
+      if (stores.device.getState().isOnline) sendThrottle.scheduleCall();
     },
   };
 }

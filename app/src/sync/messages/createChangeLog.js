@@ -102,7 +102,7 @@ export function createChangeLog({ stores }) {
       );
     },
 
-    clear() {
+    clearChanges() {
       messageChanges.clear();
       accountDeletions.clear();
       blocks.clear();

@@ -114,7 +114,7 @@ export function createHistory(context) {
       if (isInaccessible) lists.verifyPreview(conversationId, undefined);
       return isInaccessible;
     } finally {
-      await memberStorage.flush();
+      await memberStorage.flushWrites();
     }
   }
 

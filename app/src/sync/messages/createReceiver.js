@@ -21,12 +21,12 @@ export function createReceiver(context) {
   function purgeMessage({ conversation_id, message_id }) {
     applyChangesToWindow(conversation_id);
     lists.applyRemoval(conversation_id, message_id);
-    return memberStorage.flush();
+    return memberStorage.flushWrites();
   }
 
   function purgeMember() {
     windowCache.getConversationIds().forEach(applyChangesToWindow);
-    return memberStorage.flush();
+    return memberStorage.flushWrites();
   }
 
   return {

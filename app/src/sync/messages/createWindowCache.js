@@ -83,7 +83,7 @@ export function createWindowCache({ stores, queryClient, memberStorage }) {
     isRetained,
     updateWindow,
 
-    restore(storedValues) {
+    restoreWindows(storedValues) {
       const windows = selectStoredEntries(storedValues, KEY_PREFIX).map(
         ([id, window]) => [id, { ...EMPTY_WINDOW, ...window }]
       );

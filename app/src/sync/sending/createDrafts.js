@@ -39,7 +39,7 @@ export function createDrafts({ services, stores, memberStorage, sendQueue }) {
   function saveDraft(conversationId) {
     const draft = getDraft(conversationId);
     return memberStorage
-      .write(
+      .writeValue(
         KEY_PREFIX + conversationId,
         hasDraftContent(draft) ? draft : undefined
       )
@@ -64,7 +64,7 @@ export function createDrafts({ services, stores, memberStorage, sendQueue }) {
   return {
     updateDraft,
 
-    restore(storedValues) {
+    restoreDrafts(storedValues) {
       const drafts = selectStoredEntries(storedValues, KEY_PREFIX);
       store.setState(Object.fromEntries(drafts), true);
       // A crash between the two writes of sendDraft leaves the draft of a queued message.

@@ -33,7 +33,8 @@ export function createSendQueue(context, onAcknowledged) {
   const getEntries = () => store.getState().entries;
   const findEntry = (clientId) =>
     getEntries().find((entry) => entry.client_id === clientId);
-  const writeEntries = () => memberStorage.write("sendQueue", getEntries());
+  const writeEntries = () =>
+    memberStorage.writeValue("sendQueue", getEntries());
   // An outdated stored queue only repeats a client_id, which the server ignores.
   const saveEntries = () => writeEntries().catch(ignoreError);
 
@@ -76,7 +77,7 @@ export function createSendQueue(context, onAcknowledged) {
     activeAttempt = null;
     const pauseMs = getPauseMs(findEntry(clientId), error);
     if (pauseMs !== undefined) {
-      pauseTimer.schedule(pauseMs);
+      pauseTimer.scheduleCall(pauseMs);
       updateEntry(clientId, WAITING_FIELDS);
       if (error.code === "rate_limited")
         store.setState({ isRateLimited: true });
@@ -127,7 +128,7 @@ export function createSendQueue(context, onAcknowledged) {
     if (activeAttempt) return;
     const entry = getEntries().find(({ status }) => status === "waiting");
     if (!entry) {
-      pauseTimer.cancel();
+      pauseTimer.cancelCall();
       store.setState({ isRateLimited: false });
     } else if (
       connection.isConnected() &&
@@ -149,7 +150,7 @@ export function createSendQueue(context, onAcknowledged) {
           isConnected ? sendNextEntry() : abortAttempt()
         ),
         abortAttempt,
-        pauseTimer.cancel,
+        pauseTimer.cancelCall,
       ]);
     },
 

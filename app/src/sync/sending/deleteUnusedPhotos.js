@@ -14,7 +14,7 @@ export function deleteUnusedPhotos({ services, stores, memberStorage }) {
 
   async function deleteIfUnused(uri) {
     // A photo that moves between a draft and the queue is unused until the write ends.
-    await memberStorage.flush();
+    await memberStorage.flushWrites();
     if (!getUsedUris().includes(uri)) await services.photos.deletePhoto(uri);
   }
 

@@ -16,7 +16,7 @@ export function createSession(context, { onOpen, onClose }) {
 
   function eraseDeviceData() {
     pendingErasure = Promise.allSettled([
-      memberStorage.erase(),
+      memberStorage.eraseValues(),
       tokenStore.deleteToken(),
       services.photos.deleteAllPhotos(),
       services.notifications.dismissNotifications(),
@@ -27,7 +27,7 @@ export function createSession(context, { onOpen, onClose }) {
   function saveUser(user) {
     const status = user.agreed_at ? "signed_in" : "agreement_required";
     store.setState({ status, user });
-    return memberStorage.write("user", user).catch(ignoreError);
+    return memberStorage.writeValue("user", user).catch(ignoreError);
   }
 
   function openSession(token, storedValues) {
@@ -62,13 +62,13 @@ export function createSession(context, { onOpen, onClose }) {
 
   return {
     setUser,
-    expire: () => closeSession("expired"),
+    expireSession: () => closeSession("expired"),
 
     /** Opens the stored session without the network, unless `signal` aborts first. */
-    async restore(signal) {
+    async restoreSession(signal) {
       // A failed read gives undefined; an absent token is null.
       const [storedValues, token] = await Promise.all([
-        memberStorage.readAll().catch(ignoreError),
+        memberStorage.readValues().catch(ignoreError),
         tokenStore.getToken().then((value) => value ?? null, ignoreError),
       ]);
       if (signal.aborted) return;
@@ -109,7 +109,7 @@ export function createSession(context, { onOpen, onClose }) {
     async verifyCode(email, code) {
       const { token, user, isNew } = await api.auth.verifyCode(email, code);
       await closeSession(null);
-      await memberStorage.erase();
+      await memberStorage.eraseValues();
       await tokenStore.setToken(token);
       await openSession(token, { user });
       return { user, isNew };

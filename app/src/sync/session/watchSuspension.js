@@ -7,17 +7,17 @@ export function watchSuspension({ stores, session }) {
   const timer = createTimer(checkSuspension);
 
   function checkSuspension() {
-    timer.cancel();
+    timer.cancelCall();
     const { user } = stores.session.getState();
     if (!user?.suspended_until) return;
     const remainingMs = Date.parse(user.suspended_until) - Date.now();
     // Timers do not advance while a phone sleeps, so long delays are split.
-    if (remainingMs > 0) timer.schedule(Math.min(remainingMs, MINUTE_MS));
+    if (remainingMs > 0) timer.scheduleCall(Math.min(remainingMs, MINUTE_MS));
     else session.setUser({ ...user, status: "active", suspended_until: null });
   }
 
   return combineCleanups([
     stores.session.subscribe(checkSuspension),
-    timer.cancel,
+    timer.cancelCall,
   ]);
 }

@@ -25,13 +25,13 @@ export function selectStoredEntries(storedValues, prefix) {
 
 /**
  * JSON storage for everything that sign-out erases. Operations run in series,
- * and writes after `erase` or `close` are dropped until the next `open`.
+ * and writes after `eraseValues` or `close` are dropped until the next `open`.
  */
 export function createMemberStorage(storage) {
   const runExclusive = createKeyedMutex();
   const runOperation = (operation) => runExclusive(KEY_PREFIX, operation);
   const scheduledWrites = new Map();
-  const flushTimer = createTimer(flush);
+  const flushTimer = createTimer(flushWrites);
   let isOpen = false;
 
   async function getMemberKeys() {
@@ -40,7 +40,7 @@ export function createMemberStorage(storage) {
   }
 
   /** Stores `value`, or removes `key` when `value` is undefined. */
-  async function write(key, value) {
+  async function writeValue(key, value) {
     if (!isOpen) return;
     await runOperation(() =>
       value === undefined
@@ -50,31 +50,31 @@ export function createMemberStorage(storage) {
   }
 
   /** Starts the scheduled writes and resolves when all writes have ended. */
-  async function flush() {
-    flushTimer.cancel();
+  async function flushWrites() {
+    flushTimer.cancelCall();
     const writes = [...scheduledWrites].map(([key, getValue]) =>
       // A cache entry that cannot be replaced may hold removed content.
-      write(key, getValue()).catch(() => write(key, undefined))
+      writeValue(key, getValue()).catch(() => writeValue(key, undefined))
     );
     scheduledWrites.clear();
     await Promise.allSettled([...writes, runOperation(ignoreError)]);
   }
 
   return {
-    write,
-    flush,
+    writeValue,
+    flushWrites,
 
     open() {
       isOpen = true;
     },
 
     close() {
-      const pendingWrites = flush();
+      const pendingWrites = flushWrites();
       isOpen = false;
       return pendingWrites;
     },
 
-    readAll: () =>
+    readValues: () =>
       runOperation(async () => {
         const entries = await storage.multiGet(await getMemberKeys());
         return Object.fromEntries(entries.flatMap(parseEntry));
@@ -84,12 +84,12 @@ export function createMemberStorage(storage) {
     scheduleWrite(key, getValue) {
       if (!isOpen) return;
       scheduledWrites.set(key, getValue);
-      flushTimer.schedule(WRITE_DELAY_MS);
+      flushTimer.scheduleCall(WRITE_DELAY_MS);
     },
 
-    erase() {
+    eraseValues() {
       isOpen = false;
-      flushTimer.cancel();
+      flushTimer.cancelCall();
       scheduledWrites.clear();
       return runOperation(async () => {
         const keys = await getMemberKeys();

@@ -29,7 +29,7 @@ export function createPreferences({ services, stores, memberStorage }) {
       await (name === "theme"
         ? writeItem(THEME_KEY, theme)
         : memberStorage
-            .write("preferences", memberPreferences)
+            .writeValue("preferences", memberPreferences)
             .catch(ignoreError));
     },
   };

@@ -37,18 +37,18 @@ export function createCoalescer(runExclusive = createKeyedMutex()) {
   };
 }
 
-/** Returns a timer for `callback`. `schedule` does nothing while a call is pending. */
+/** Returns a timer for `callback`. `scheduleCall` does nothing while a call is pending. */
 export function createTimer(callback) {
   let timeoutId = null;
   return {
-    schedule(delayMs) {
+    scheduleCall(delayMs) {
       timeoutId ??= setTimeout(() => {
         timeoutId = null;
         callback();
       }, delayMs);
     },
     isPending: () => timeoutId !== null,
-    cancel() {
+    cancelCall() {
       clearTimeout(timeoutId);
       timeoutId = null;
     },
@@ -63,8 +63,8 @@ export function createThrottle(callback, intervalMs) {
     callback();
   });
   return {
-    schedule: () =>
-      timer.schedule(Date.now() - lastCallMs < intervalMs ? intervalMs : 0),
-    cancel: timer.cancel,
+    scheduleCall: () =>
+      timer.scheduleCall(Date.now() - lastCallMs < intervalMs ? intervalMs : 0),
+    cancelCall: timer.cancelCall,
   };
 }

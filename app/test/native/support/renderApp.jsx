@@ -37,7 +37,7 @@ export const TEST_USER = {
 async function storeSession({ storage, tokenStore }, user) {
   const memberStorage = createMemberStorage(storage);
   memberStorage.open();
-  await memberStorage.write("user", user);
+  await memberStorage.writeValue("user", user);
   await tokenStore.setToken(TEST_TOKEN);
 }
 

@@ -130,7 +130,7 @@ export async function createSteps(
     clearFaults: transport.clearFaults,
     interruptSocket: transport.interruptSocket,
     setNetwork: (value) => setOnline(value % 2 === 0),
-    restartDevice: device.restart,
+    restartDevice: device.restartApp,
   };
   return { steps, sentBodies };
 }

@@ -22,16 +22,24 @@ export async function startSuite() {
     ]);
     const threadId = await peer.openThread(member);
     const device = await startDevice(server, member, transport.services);
-    async function close() {
+    async function closeFixture() {
       await device.stop();
       transport.close();
     }
-    testContext.after(close);
+    testContext.after(closeFixture);
     function setOnline(isOnline) {
       transport.isHttpDown = !isOnline;
       device.controls.setOnline(isOnline);
     }
-    return { member, peer, threadId, device, transport, setOnline, close };
+    return {
+      member,
+      peer,
+      threadId,
+      device,
+      transport,
+      setOnline,
+      closeFixture,
+    };
   }
 
   const removeMessage = ({ id }) =>

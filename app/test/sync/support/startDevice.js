@@ -28,7 +28,7 @@ export function createDevice(serviceOverrides) {
     stop: () => device.runtime.stop(),
 
     /** Replaces the runtime and keeps the storage, keychain, photos and network state. */
-    async restart() {
+    async restartApp() {
       await device.stop();
       device.runtime = createRuntime(services);
       await device.start();
@@ -42,10 +42,10 @@ export function createDevice(serviceOverrides) {
 
     /** Opens a conversation and waits for its catch-up. Resolves with the function that closes it. */
     async openConversation(conversationId) {
-      const close =
+      const closeConversation =
         device.runtime.conversations.openConversation(conversationId);
       await device.runtime.messages.catchUp(conversationId);
-      return close;
+      return closeConversation;
     },
 
     /** Resolves with all stored keys and values as one string. */
