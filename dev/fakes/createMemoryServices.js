@@ -68,10 +68,7 @@ export function createMemoryServices(overrides) {
   const { controls, openSystemSettings, ...systemFakes } = createSystemFakes({
     regionCode: "US",
     timeZone: "America/New_York",
-    canOpenUrls: true,
     openedUrls: [],
-    clipboardText: null,
-    sharedFiles: [],
     setOnline(value) {
       isOnline = value;
       networkEmitter.emit(value);
@@ -97,22 +94,16 @@ export function createMemoryServices(overrides) {
     appState,
     links: {
       async openUrl(url) {
-        if (!controls.canOpenUrls) throw new Error(`no handler for URL ${url}`);
         controls.openedUrls.push(url);
       },
       openSystemSettings,
     },
-    clipboard: {
-      copyText: async (text) => void (controls.clipboardText = text),
-    },
+    clipboard: { copyText: async () => {} },
     locale: {
       getRegionCode: () => controls.regionCode,
       getTimeZone: () => controls.timeZone,
     },
-    sharing: {
-      shareJsonFile: async (fileName, data) =>
-        void controls.sharedFiles.push({ fileName, data }),
-    },
+    sharing: { shareJsonFile: async () => {} },
     ...overrides,
   };
 }

@@ -106,13 +106,13 @@ export function createMemorySocketServer(sender) {
 
   function handleSend(payload, acknowledge) {
     server.sends.push(payload);
-    const stored = server.messages.find(
+    const storedMessage = server.messages.find(
       ({ client_id }) => client_id === payload.client_id
     );
-    const error = stored ? null : server.findSendError(payload);
+    const error = storedMessage ? null : server.findSendError(payload);
     const response = error
       ? { error }
-      : { message: stored ?? storeMessage(payload) };
+      : { message: storedMessage ?? storeMessage(payload) };
     if (!server.isSilent) acknowledge(response);
   }
 

@@ -21,9 +21,9 @@ test("shows 120 missed messages and one sent during catch-up once each, in order
   await device.openConversation(threadId);
   setOnline(false);
   const missedRows = await insertMessages(threadId, peer, 120);
-  const delayed = transport.delayResponse(/messages\?before/);
+  const delayedResponse = transport.delayResponse(/messages\?before/);
   setOnline(true);
-  const deliverResponse = await delayed;
+  const deliverResponse = await delayedResponse;
   await peer.sendMessageOrThrow(threadId, "During");
   await waitUntil(() => device.getBodies(threadId).includes("During"));
   deliverResponse();
@@ -59,9 +59,9 @@ test("does not restore a message from an older page that predates its removal", 
   const roomId = peer.rooms.ptsd;
   const rows = await insertMessages(roomId, peer, 60);
   await device.openConversation(roomId);
-  const delayed = transport.delayResponse(/messages\?before/);
+  const delayedResponse = transport.delayResponse(/messages\?before/);
   const loading = device.runtime.messages.loadOlderMessages(roomId);
-  const deliverResponse = await delayed;
+  const deliverResponse = await delayedResponse;
   await removeMessage(rows[0]);
   await removeMessage(rows[59]);
   await waitUntil(() => device.getBodies(roomId).at(-1) === null);

@@ -31,9 +31,9 @@ test("counts duplicated events once and own messages never, without a request", 
 
 test("keeps a message that arrives while the list is being fetched", async (t) => {
   const { peer, device, transport } = await startFixture(t);
-  const delayed = transport.delayResponse(/rooms/);
+  const delayedResponse = transport.delayResponse(/rooms/);
   const synchronization = device.runtime.synchronizeState();
-  const deliverResponse = await delayed;
+  const deliverResponse = await delayedResponse;
   await sendAndWaitForPreview(device, peer, peer.rooms.adhd, "During");
   deliverResponse();
   await synchronization;
@@ -84,14 +84,14 @@ test("sends a cursor of offline reading after a restart", async (t) => {
 test("updates the unread count after partial reading and reading on another device", async (t) => {
   const { member, peer, device } = await startFixture(t);
   const roomId = member.rooms.ptsd;
-  const first = await sendAndWaitForPreview(device, peer, roomId, "One");
+  const firstMessage = await sendAndWaitForPreview(device, peer, roomId, "One");
   const { sequence_number } = await sendAndWaitForPreview(
     device,
     peer,
     roomId,
     "Two"
   );
-  device.runtime.conversations.markRead(roomId, first.sequence_number);
+  device.runtime.conversations.markRead(roomId, firstMessage.sequence_number);
   await waitUntil(() => device.getSummary(roomId).unread_count === 1);
   await member.requestOrThrow("PUT", `/conversations/${roomId}/read-cursor`, {
     sequence_number,

@@ -29,10 +29,10 @@ test("keeps the last of rapid reaction toggles beneath concurrent events", async
     await startWithMessage(t);
   const toggleHug = () =>
     device.runtime.messages.toggleReaction(message, "hug");
-  const delayed = transport.delayResponse(/reactions/);
+  const delayedResponse = transport.delayResponse(/reactions/);
   const toggles = [toggleHug()];
   assert.deepEqual(getShownReactions(), [{ hug: 1 }, ["hug"]]);
-  const deliverResponse = await delayed;
+  const deliverResponse = await delayedResponse;
   toggles.push(toggleHug(), toggleHug(), toggleHug());
   await peer.requestOrThrow("PUT", `/messages/${message.id}/reactions/heart`);
   await waitUntil(() => getShownReactions()[0].heart);
@@ -41,8 +41,11 @@ test("keeps the last of rapid reaction toggles beneath concurrent events", async
   deliverResponse();
   await Promise.all(toggles);
   assert.deepEqual(getShownReactions(), [{ heart: 1 }, []]);
-  const stored = await member.requestOrThrow("GET", `/messages/${message.id}`);
-  assert.deepEqual(stored.message.reaction_counts, { heart: 1 });
+  const response = await member.requestOrThrow(
+    "GET",
+    `/messages/${message.id}`
+  );
+  assert.deepEqual(response.message.reaction_counts, { heart: 1 });
   assert.equal(
     transport.requests.filter((line) => line.includes("reactions")).length,
     2
@@ -66,9 +69,9 @@ test("applies the member's deletion and report without any event", async (t) => 
   await waitUntil(() => device.getBodies(threadId).includes("own text"));
   transport.interceptEvent = dropPacket;
   const { catchUp, deleteMessage, reportMessage } = device.runtime.messages;
-  const delayed = transport.delayResponse(/messages\?/);
+  const delayedResponse = transport.delayResponse(/messages\?/);
   const outdatedCatchUp = catchUp(threadId);
-  const deliverResponse = await delayed;
+  const deliverResponse = await delayedResponse;
   await deleteMessage(ownMessage);
   await reportMessage(message, { reason: "spam" });
   await reportMessage(message, { reason: "spam" });

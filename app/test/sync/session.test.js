@@ -88,11 +88,11 @@ test("discards a response that arrives after sign-out, and revokes the token", a
   const headers = {
     Authorization: `Bearer ${device.getState("session").token}`,
   };
-  const delayed = transport.delayResponse(/^PATCH \/me/);
+  const delayedResponse = transport.delayResponse(/^PATCH \/me/);
   const update = device.runtime.session.updateUser({
     allows_direct_messages: false,
   });
-  const deliverResponse = await delayed;
+  const deliverResponse = await delayedResponse;
   await device.runtime.session.signOut();
   deliverResponse();
   await assert.rejects(update, { code: "session_ended" });
@@ -163,12 +163,12 @@ for (const trigger of ["socket", "request"]) {
 
 test("completes account deletion when the socket is revoked before the response", async (t) => {
   const { device, transport } = await startFixture(t);
-  const delayed = transport.delayResponse(/deletion/);
+  const delayedResponse = transport.delayResponse(/deletion/);
   const deletion = device.runtime.session.deleteAccount({
     eraseMessages: true,
   });
   await waitUntil(() => getStatus(device) === "signed_out");
-  (await delayed)();
+  (await delayedResponse)();
   await deletion;
   assert.equal(device.getState("session").signOutReason, "deleted");
 });
