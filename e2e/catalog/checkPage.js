@@ -1,6 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { expect, getButton } from "../support/index.js";
-import { getDialog } from "../support/safety.js";
+import { expect, getButton, getDialog } from "../support/index.js";
 import { findLayoutProblems } from "./findLayoutProblems.js";
 
 const MIN_TARGET_SIZE = 44;

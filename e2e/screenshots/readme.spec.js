@@ -4,8 +4,7 @@ import { seedSampleData } from "@porchside/dev/seed/index.js";
 import sharp from "sharp";
 import { openChat } from "../support/chat.js";
 import { getConversationCard } from "../support/composer.js";
-import { expect, getButton, test } from "../support/index.js";
-import { selectTab } from "../support/safety.js";
+import { expect, getButton, selectTab, test } from "../support/index.js";
 
 const OUTPUT_DIRECTORY = path.join(
   import.meta.dirname,

@@ -9,13 +9,14 @@ import {
 import {
   expect,
   getButton,
+  getHeading,
   goOffline,
   goOnline,
+  selectTab,
   test,
 } from "../support/index.js";
 import {
   expectDeviceValue,
-  getHeading,
   openSetting,
   setDeviceValues,
   waitForPushRegistration,
@@ -118,7 +119,7 @@ test("after an offline sign-out, nothing of the member is shown, stored, sent or
   const page = await openApp({ member: maya });
   await waitForPushRegistration(page);
   await otherMember.sendMessageOrThrow(maya.rooms.ptsd, "Hello");
-  await page.getByRole("tab", { name: "Messages" }).click();
+  await selectTab(page, "Messages");
   const input = await openComposer(page, "theo_b");
   await expect.poll(() => readStorage(page)).toContain("Confidential history");
   await expectDeviceValue(page, "presentedNotifications").toContainEqual(
@@ -156,7 +157,7 @@ test("after an offline sign-out, nothing of the member is shown, stored, sent or
     sequence_number: reply.sequence_number,
   });
 
-  await page.getByRole("tab", { name: "Messages" }).click();
+  await selectTab(page, "Messages");
   await expect(getHeading(page, "Messages")).toBeVisible();
   expect(await page.content()).not.toMatch(privatePattern);
   expect(await readStorage(page)).not.toMatch(privatePattern);

@@ -4,13 +4,13 @@ import { getComposerInput, openComposer } from "../support/composer.js";
 import {
   expect,
   getButton,
+  getHeading,
   getOpenedUrls,
   goOffline,
   test,
 } from "../support/index.js";
 import {
   expectDeviceValue,
-  getHeading,
   getSwitch,
   openSetting,
   setAppState,

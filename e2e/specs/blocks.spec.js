@@ -2,16 +2,16 @@ import { getMessageRow, openChat } from "../support/chat.js";
 import {
   expect,
   getButton,
+  getDialog,
   goOffline,
   goOnline,
+  selectRadio,
+  selectTab,
   test,
 } from "../support/index.js";
 import {
   createReportParticipants,
   fetchQueueItems,
-  getDialog,
-  selectRadio,
-  selectTab,
 } from "../support/safety.js";
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });

@@ -5,7 +5,13 @@ import {
   getSendButton,
   openComposer,
 } from "../support/composer.js";
-import { expect, goOffline, longPress, test } from "../support/index.js";
+import {
+  expect,
+  goOffline,
+  longPress,
+  selectTab,
+  test,
+} from "../support/index.js";
 
 test("grows, counts code points, and sends by key and by button", async ({
   createMember,
@@ -167,7 +173,7 @@ test("replaces the editor during a suspension and in a former member's thread", 
     "/resources"
   );
   const page = await openApp({ member });
-  await page.getByRole("tab", { name: "Messages" }).click();
+  await selectTab(page, "Messages");
   const input = await openComposer(page, "quiet_river");
   await input.fill("A draft");
 

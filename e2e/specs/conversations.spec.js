@@ -10,11 +10,12 @@ import {
   getApiProxy,
   goOffline,
   goOnline,
+  selectTab,
   test,
 } from "../support/index.js";
 
 async function openMemberPicker(page) {
-  await page.getByRole("tab", { name: "Messages" }).click();
+  await selectTab(page, "Messages");
   await page.getByRole("button", { name: "New message" }).click();
   return page.getByRole("textbox", { name: "Search by display name" });
 }
@@ -134,7 +135,7 @@ test("acceptance 8: lists no thread without a sent message, even with a draft", 
   await openNewThread(page, "quiet_river");
   await input.fill("Hello");
   await page.reload();
-  await page.getByRole("tab", { name: "Messages" }).click();
+  await selectTab(page, "Messages");
   await expect(emptyTitle).toBeVisible();
 
   await openNewThread(page, "quiet_river");

@@ -1,6 +1,12 @@
 import { signIn } from "@porchside/dev/testing/index.js";
 import { crashAgreementForm, rejectPhoneUrls } from "../support/faults.js";
-import { expect, getButton, getOpenedUrls, test } from "../support/index.js";
+import {
+  expect,
+  getButton,
+  getOpenedUrls,
+  selectTab,
+  test,
+} from "../support/index.js";
 
 const CRISIS_BUTTON_NAME = "988 crisis help";
 const CRISIS_SHEET_NAME = "Help is here, any time";
@@ -14,7 +20,7 @@ test("acceptance 2: on every tab, 988 and Text 988 open the messages app", async
   });
   const tabNames = ["Rooms", "Messages", "Resources", "Reports", "Settings"];
   for (const name of tabNames) {
-    await page.getByRole("tab", { name }).click();
+    await selectTab(page, name);
     await getButton(page, CRISIS_BUTTON_NAME).click();
     await getButton(page, "Text 988").click();
     await getButton(page, "Close").click();

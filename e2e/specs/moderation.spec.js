@@ -2,15 +2,19 @@ import {
   fillConversation,
   runAdminCommand,
 } from "@porchside/dev/testing/index.js";
-import { expect, getButton, test } from "../support/index.js";
+import {
+  expect,
+  getButton,
+  getDialog,
+  selectRadio,
+  selectTab,
+  test,
+} from "../support/index.js";
 import {
   createReportParticipants,
   fetchQueueItems,
-  getDialog,
   getQueueCard,
   reportMessage,
-  selectRadio,
-  selectTab,
 } from "../support/safety.js";
 
 const getContextRegion = (page) =>

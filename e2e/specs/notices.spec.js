@@ -8,19 +8,19 @@ import { getComposerInput } from "../support/composer.js";
 import {
   expect,
   getButton,
+  getDialog,
   getOpenedUrls,
   goOffline,
   goOnline,
+  selectRadio,
+  selectTab,
   test,
 } from "../support/index.js";
 import {
   createReportParticipants,
-  getDialog,
   getNoticeSheet,
   getQueueCard,
   reportMessage,
-  selectRadio,
-  selectTab,
 } from "../support/safety.js";
 
 const REMOVAL_PLACEHOLDER = "Message removed by moderators";

@@ -2,10 +2,16 @@ import { ROOM_TITLES } from "@porchside/common";
 import { signIn } from "@porchside/dev/testing/index.js";
 
 import { openComposer } from "../support/composer.js";
-import { expect, getApiProxy, getButton, test } from "../support/index.js";
+import {
+  expect,
+  getApiProxy,
+  getButton,
+  getHeading,
+  selectTab,
+  test,
+} from "../support/index.js";
 import {
   expectDeviceValue,
-  getHeading,
   getSwitch,
   openSetting,
   setAppState,
@@ -183,7 +189,7 @@ test("shows the denied banner until the permission is granted in the system sett
     device: { permissionPromptResult: "denied" },
   });
   const settingsButton = getButton(page, "Open system settings");
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await selectTab(page, "Settings");
   await expect(settingsButton).toBeVisible();
   await openSetting(page, "Notifications");
 

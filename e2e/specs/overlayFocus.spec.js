@@ -1,6 +1,11 @@
-import { expect, getButton, test } from "../support/index.js";
+import {
+  expect,
+  getButton,
+  getDialog,
+  selectTab,
+  test,
+} from "../support/index.js";
 import { activateWithKeyboard, focusWithTabKey } from "../support/keyboard.js";
-import { getDialog, selectTab } from "../support/safety.js";
 
 test("sheets and dialogs take the focus, let Tab reach 988, and return the focus to their opener", async ({
   createMember,

@@ -8,19 +8,19 @@ import {
   expect,
   getApiProxy,
   getButton,
+  getDialog,
   goOffline,
   goOnline,
+  selectRadio,
+  selectTab,
   test,
 } from "../support/index.js";
 import { activateWithKeyboard, focusWithTabKey } from "../support/keyboard.js";
 import {
   createReportParticipants,
   fetchQueueItems,
-  getDialog,
   getQueueCard,
   reportMessage,
-  selectRadio,
-  selectTab,
 } from "../support/safety.js";
 
 const getNoteInput = (sheet) =>

@@ -8,13 +8,11 @@ import {
   getButton,
   getOpenedUrls,
   goOffline,
+  selectTab,
   test,
 } from "../support/index.js";
 
 const MEETING_URL = "https://zoom.us/j/5550100";
-
-const openResources = (page) =>
-  page.getByRole("tab", { name: "Resources" }).click();
 
 function waitForStoredText(page, text) {
   return page.waitForFunction(
@@ -28,7 +26,7 @@ test("acceptance 3: in airplane mode, a hotline opens the dialer with its number
   createMember,
 }) => {
   const page = await openApp({ member: await createMember(), isOffline: true });
-  await openResources(page);
+  await selectTab(page, "Resources");
   await expect(page.getByText(DISCLAIMER).last()).toBeVisible();
   for (const { label } of BUNDLED_RESOURCES) {
     await expect(page.getByText(label, { exact: true })).toBeVisible();
@@ -64,7 +62,7 @@ test("stores the server's list for offline use, and ignores an empty or invalid 
   await waitForStoredText(page, MEETING_URL);
   await goOffline(page);
   await page.reload();
-  await openResources(page);
+  await selectTab(page, "Resources");
   await getButton(page, /^Community meeting/).click();
   await expect.poll(() => getOpenedUrls(page)).toEqual([MEETING_URL]);
 
@@ -76,7 +74,7 @@ test("stores the server's list for offline use, and ignores an empty or invalid 
         newPage.route("**/resources", (route) => route.fulfill({ json })),
     });
     await waitForStoredText(otherPage, json.support_email);
-    await openResources(otherPage);
+    await selectTab(otherPage, "Resources");
     await expect(getButton(otherPage, /^NAMI HelpLine/)).toBeVisible();
   }
 });

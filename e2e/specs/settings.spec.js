@@ -10,11 +10,13 @@ import {
   expect,
   getApiProxy,
   getButton,
+  getHeading,
   getOpenedUrls,
   goOffline,
+  selectTab,
   test,
 } from "../support/index.js";
-import { getHeading, getSwitch, openSetting } from "../support/settings.js";
+import { getSwitch, openSetting } from "../support/settings.js";
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
@@ -65,7 +67,7 @@ test("follows the system theme until one is chosen, and keeps the choice after a
   const page = await openApp({ member: await createMember(), theme: "dark" });
   const expectTitleColor = (title, color) =>
     expect(getHeading(page, title)).toHaveCSS("color", color);
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await selectTab(page, "Settings");
   await expect(page.getByRole("radio", { name: "System" })).toBeChecked();
   await expectTitleColor("Settings", "rgb(237, 237, 237)");
 

@@ -4,7 +4,7 @@ import {
   getConversationCard,
   getSendButton,
 } from "./composer.js";
-import { getButton } from "./locators.js";
+import { getButton, selectTab } from "./locators.js";
 
 /** Returns the scroll container of the open chat. */
 export function getMessageList(page) {
@@ -22,7 +22,7 @@ export { getButton };
 
 /** Opens the room or thread `title` from the tab `tabName`. */
 export async function openChat(page, title, tabName = "Rooms") {
-  await page.getByRole("tab", { name: tabName }).click();
+  await selectTab(page, tabName);
   await getConversationCard(page, title).click();
   await expect(page.getByRole("heading", { name: title })).toBeVisible();
 }

@@ -1,6 +1,4 @@
-export function getDialog(page, name) {
-  return page.getByRole("dialog", { name, exact: true });
-}
+import { getDialog } from "./locators.js";
 
 export function getNoticeSheet(page) {
   return getDialog(page, "From the moderators");
@@ -11,14 +9,6 @@ export function getQueueCard(page, text) {
   return page
     .getByRole("article", { name: /^Reported message from/ })
     .filter({ hasText: text });
-}
-
-export function selectTab(page, name) {
-  return page.getByRole("tab", { name }).click();
-}
-
-export function selectRadio(scope, name) {
-  return scope.getByRole("radio", { name }).click();
 }
 
 /** Reports `message` as `member` through the API. */

@@ -1,5 +1,7 @@
 import { expect } from "@playwright/test";
 
+import { selectTab } from "./locators.js";
+
 /** Returns the value of a setting or record of the device fakes. */
 function getDeviceValue(page, name) {
   return page.evaluate((key) => globalThis.porchsideDev[key], name);
@@ -44,12 +46,8 @@ export function getSwitch(page, title) {
   return page.getByRole("switch", { name: new RegExp(`^${title}`) });
 }
 
-export function getHeading(page, name) {
-  return page.getByRole("heading", { name, exact: true });
-}
-
 /** Selects the Settings tab and presses its row named `title`. */
 export async function openSetting(page, title) {
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await selectTab(page, "Settings");
   await page.getByRole("button", { name: new RegExp(`^${title}`) }).click();
 }

@@ -5,8 +5,7 @@ import {
   openChat,
 } from "../../support/chat.js";
 import { getConversationCard } from "../../support/composer.js";
-import { getButton, goOffline } from "../../support/index.js";
-import { selectTab } from "../../support/safety.js";
+import { getButton, goOffline, selectTab } from "../../support/index.js";
 import { createPressEntry, pressButtons } from "../steps.js";
 
 const getRow = (page, text) =>

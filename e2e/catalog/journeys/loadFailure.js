@@ -1,10 +1,9 @@
 import { createTestMember } from "@porchside/dev/testing/index.js";
 import { failHeldRequests, holdRequests } from "../../support/faults.js";
-import { goOffline } from "../../support/index.js";
+import { goOffline, selectTab } from "../../support/index.js";
 import {
   createReportParticipants,
   reportMessage,
-  selectTab,
 } from "../../support/safety.js";
 import { openSetting } from "../../support/settings.js";
 import { openProfile, pressButtons } from "../steps.js";

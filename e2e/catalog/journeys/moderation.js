@@ -3,12 +3,8 @@ import {
   createTestMember,
   runAdminCommand,
 } from "@porchside/dev/testing/index.js";
-import { getButton, goOffline } from "../../support/index.js";
-import {
-  getQueueCard,
-  reportMessage,
-  selectTab,
-} from "../../support/safety.js";
+import { getButton, goOffline, selectTab } from "../../support/index.js";
+import { getQueueCard, reportMessage } from "../../support/safety.js";
 import {
   createPressEntry,
   LONG_MESSAGE,

@@ -4,8 +4,8 @@ import {
   openChat,
   selectMessageAction,
 } from "../../support/chat.js";
-import { getButton } from "../../support/index.js";
-import { getDialog, reportMessage, selectRadio } from "../../support/safety.js";
+import { getButton, getDialog, selectRadio } from "../../support/index.js";
+import { reportMessage } from "../../support/safety.js";
 import { openSetting } from "../../support/settings.js";
 import {
   createPressEntry,

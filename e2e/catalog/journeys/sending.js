@@ -16,8 +16,7 @@ import {
   pickPhoto,
 } from "../../support/composer.js";
 import { failHeldRequests, holdRequests } from "../../support/faults.js";
-import { getButton, goOffline } from "../../support/index.js";
-import { selectTab } from "../../support/safety.js";
+import { getButton, goOffline, selectTab } from "../../support/index.js";
 import {
   createPressEntry,
   LONG_MESSAGE,

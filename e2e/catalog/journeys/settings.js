@@ -1,6 +1,5 @@
 import { createTestMember } from "@porchside/dev/testing/index.js";
-import { getButton } from "../../support/index.js";
-import { getDialog, selectTab } from "../../support/safety.js";
+import { getButton, getDialog, selectTab } from "../../support/index.js";
 import {
   getSwitch,
   setAppState,
