@@ -27,7 +27,7 @@ describe("npm run build", () => {
     await promisify(execFile)(
       "npm",
       [
-        ...["run", "build", "--", "--source-maps"],
+        ...["run", "build", "--"],
         ...["--output-dir", outputDirectory],
         // Metro's default on 2 cores is 1 worker.
         ...["--max-workers", String(os.availableParallelism())],
