@@ -7,6 +7,7 @@ import express from "express";
 import { createContext } from "./createContext.js";
 import { createSocketServer } from "./gateways/socketServer.js";
 import { startJobWorkers } from "./jobs/index.js";
+import { prioritizeAccepts } from "./middlewares/acceptPriority.js";
 import { mountRoutes } from "./routes/index.js";
 import { mountSocketHandlers } from "./sockets/index.js";
 
@@ -23,6 +24,7 @@ export async function createServer(dependencies) {
   const httpServer = createHttpServer(app);
   const io = createSocketServer(httpServer, pool, logger);
   const context = await createContext(dependencies, io);
+  app.use(prioritizeAccepts(httpServer));
   mountRoutes(app, context);
   const stopSocketHandlers = mountSocketHandlers(io, app, context);
   await startJobWorkers(context);
