@@ -176,7 +176,7 @@ describe("erasure", async () => {
     );
 
     assert.equal(
-      (await reviewMessage(moderator, message, "suspend-author")).status,
+      (await reviewMessage(moderator, message, "remove")).status,
       204
     );
     await runMaintenanceAfterDays(server, 0);

@@ -9,9 +9,11 @@ import {
   createMembers,
   createModerator,
   createTestMember,
+  deleteAccount,
   dumpTables,
   findQueueItem,
   flushEvents,
+  getActions,
   getField,
   getIds,
   getMessage,
@@ -209,6 +211,76 @@ describe("reports", async () => {
       report_count: 1,
       room_title: null,
     });
+  });
+
+  it("reports and reviews a conversation whose sender deleted their message and then blocked", async () => {
+    const [sender, recipient] = await createMembers(server, 2);
+    const threadId = await sender.openThread(recipient);
+    const message = await sender.sendMessageOrThrow(threadId, "Erased insult");
+    await sender.requestOrThrow("DELETE", `/messages/${message.id}`);
+    await blockMember(sender, recipient);
+    const getReportableIds = async () =>
+      getIds(
+        await getField(recipient, "/reportable-conversations", "conversations")
+      );
+
+    assert.deepEqual(await getReportableIds(), [threadId]);
+    await recipient.requestOrThrow(
+      "POST",
+      `/conversations/${threadId}/reports`,
+      { reason: "harassment", note: "He insulted me" }
+    );
+    await runMaintenanceAfterDays(server, 0);
+    const item = await findQueueItem(moderator, message);
+    assertFields(item.message, {
+      status: "deleted",
+      body: null,
+      sender: message.sender,
+    });
+    assertFields(item.reports[0], { note: "He insulted me" });
+    assert.deepEqual(
+      await getField(
+        moderator,
+        `/moderation/messages/${message.id}/context`,
+        "messages"
+      ),
+      [item.message]
+    );
+
+    assert.equal(
+      (await reviewMessage(moderator, message, "suspend-author")).status,
+      204
+    );
+    assert.equal((await getField(sender, "/me", "user")).status, "suspended");
+    assert.equal(await findQueueItem(moderator, message), undefined);
+    assertOmits(
+      [
+        await getActions(moderator, sender),
+        await getField(sender, "/me/notices", "notices"),
+      ],
+      ["Erased insult"]
+    );
+
+    await deleteAccount(sender);
+    assert.deepEqual(await getReportableIds(), []);
+  });
+
+  it("reports a conversation's visible message before a later deleted one", async () => {
+    const [sender, recipient] = await createMembers(server, 2);
+    const threadId = await sender.openThread(recipient);
+    const visibleMessage = await sender.sendMessageOrThrow(threadId, "First");
+    const deletedMessage = await sender.sendMessageOrThrow(threadId, "Second");
+    await sender.requestOrThrow("DELETE", `/messages/${deletedMessage.id}`);
+    for (const expectedMessage of [visibleMessage, deletedMessage]) {
+      await recipient.requestOrThrow(
+        "POST",
+        `/conversations/${threadId}/reports`,
+        { reason: "harassment" }
+      );
+      assertFields(await findQueueItem(moderator, expectedMessage), {
+        report_count: 1,
+      });
+    }
   });
 
   it("keeps a reported message that its author deletes readable to moderators", async () => {

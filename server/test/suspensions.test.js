@@ -159,6 +159,24 @@ describe("suspensions", async () => {
     assert.equal((await getActions(moderator, member))[0].kind, "reinstate");
   });
 
+  it("notifies moderators of an author's account deletion and refuses to suspend that author", async () => {
+    const [author, reporter] = await createMembers(server, 2);
+    const message = await postMessage(author);
+    await reportMessage(reporter, message);
+    const socket = await moderator.connectSocket();
+    await deleteAccount(author);
+    await socket.waitForEvent("moderation:changed");
+
+    const response = await reviewMessage(moderator, message, "suspend-author");
+    assertError(response, "forbidden");
+    assert.match(response.body.error.message, /Remove the message instead/);
+    assert.equal((await getMessage(reporter, message)).status, "visible");
+    assert.equal(
+      (await reviewMessage(moderator, message, "remove")).status,
+      204
+    );
+  });
+
   it("refuses to lift or undo the suspension of a deleted account", async () => {
     const member = await createTestMember(server);
     await suspendMember(moderator, member);

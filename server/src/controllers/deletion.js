@@ -10,6 +10,7 @@ import { deleteUserSessions } from "../queries/sessions.js";
 import { isSuspended } from "../utils/suspension.js";
 import { restrictEmail } from "./emailRestrictions.js";
 import { lockViewer } from "./locking.js";
+import { notifyModerators } from "./moderatorAlerts.js";
 
 /** Ends the account and erases its identity at once. The erasure job does the rest. */
 export async function deleteAccount(context, viewer, { erase_messages }) {
@@ -22,6 +23,7 @@ export async function deleteAccount(context, viewer, { erase_messages }) {
     if (erase_messages) await markUserMessagesDeleted(transaction, user.id);
     await deleteUserSessions(transaction, user.id);
     await anonymizeUser(transaction, user.id, now);
+    await notifyModerators(context, transaction, user.id);
     return findMemberAudience(transaction, user.id);
   });
   broadcaster.disconnectSockets(viewer.id);

@@ -4,6 +4,7 @@ import { runTransaction } from "../gateways/database.js";
 import { JOB_NAMES } from "../gateways/jobQueue.js";
 import {
   countReports,
+  findLatestUnreportedMessage,
   insertReport,
   selectLatestReceivedMessages,
 } from "../queries/reports.js";
@@ -13,8 +14,7 @@ import { lockMessage } from "./locking.js";
 import { changeMessageStatus } from "./messageEvents.js";
 import { notifyModerators } from "./moderatorAlerts.js";
 
-/** Ignores blocks, and accepts a message that other reports have just hidden. */
-export function reportMessage(context, viewer, { id, reason, note }) {
+function createReport(context, viewer, { id, reason, note, acceptsAnyStatus }) {
   const { pool, clock, jobQueue } = context;
   return runTransaction(pool, async (transaction) => {
     const { conversation, message } = await lockMessage(
@@ -36,7 +36,11 @@ export function reportMessage(context, viewer, { id, reason, note }) {
       now: clock.now(),
     });
     if (!report) throw new RequestError("already_reported");
-    assertFound(message.status === "visible" || message.status === "hidden");
+    assertFound(
+      acceptsAnyStatus ||
+        message.status === "visible" ||
+        message.status === "hidden"
+    );
 
     const { open_count } = await countReports(transaction, id);
     const isUrgent = reason === "self_harm_risk";
@@ -63,6 +67,11 @@ export function reportMessage(context, viewer, { id, reason, note }) {
   });
 }
 
+/** Ignores blocks, and accepts a message that other reports have just hidden. */
+export function reportMessage(context, viewer, { id, reason, note }) {
+  return createReport(context, viewer, { id, reason, note });
+}
+
 export async function listReportableConversations({ pool }, viewer) {
   const messages = await selectLatestReceivedMessages(pool, viewer.id);
   return {
@@ -73,7 +82,10 @@ export async function listReportableConversations({ pool }, viewer) {
   };
 }
 
-/** Reports the latest message that the viewer received in the thread `id`. */
+/**
+ * Reports the latest visible message that the viewer received in the thread `id`.
+ * Falls back to the latest of any status, so that deletion prevents no report.
+ */
 export async function reportConversation(
   context,
   viewer,
@@ -83,5 +95,15 @@ export async function reportConversation(
   const message = assertFound(
     messages.find(({ conversation_id }) => conversation_id === id)
   );
-  return reportMessage(context, viewer, { id: message.id, reason, note });
+  const visibleMessage = await findLatestUnreportedMessage(
+    context.pool,
+    viewer.id,
+    id
+  );
+  return createReport(context, viewer, {
+    id: (visibleMessage ?? message).id,
+    reason,
+    note,
+    acceptsAnyStatus: true,
+  });
 }

@@ -127,13 +127,14 @@ export function suspendAuthor(context, moderator, input) {
     moderator,
     input,
     async (transaction, review) => {
+      if (review.isAuthorDeleted) {
+        throw new RequestError("forbidden", {
+          message:
+            "This member has deleted their account, so they can’t be suspended. Remove the message instead.",
+        });
+      }
       if (input.remove_message) {
-        await removeReviewedMessage(
-          context,
-          transaction,
-          review,
-          !review.isAuthorDeleted
-        );
+        await removeReviewedMessage(context, transaction, review, true);
       } else {
         await keepMessage(context, transaction, review, "actioned");
       }
@@ -145,7 +146,6 @@ export function suspendAuthor(context, moderator, input) {
           false
         );
       }
-      if (review.isAuthorDeleted) return;
       const suspendedUntil = calculateSuspensionEnd(input.duration, review.now);
       await suspendMember(context, transaction, {
         ...review.actionFields,

@@ -51,7 +51,8 @@ export function findReviewableMessage(database, moderatorId, messageId) {
   return queryRow(
     database,
     `SELECT ${REVIEW_COLUMNS}, ${HAS_OPEN_REPORT} AS has_open_report
-     FROM messages m WHERE m.id = $2 AND m.sender_id <> $1 AND ${IS_REVIEWABLE}`,
+     FROM messages m WHERE m.id = $2 AND m.sender_id <> $1
+       AND (${HAS_OPEN_REPORT} OR ${IS_REVIEWABLE})`,
     [moderatorId, messageId]
   );
 }

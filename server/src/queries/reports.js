@@ -37,18 +37,40 @@ export function closeReports(
   );
 }
 
-/** Returns each thread's latest message to `viewerId`, ignoring blocks. */
+/**
+ * Returns each thread's latest message to `viewerId`, ignoring blocks. It may have
+ * any status, unless its sender has deleted their account.
+ */
 export function selectLatestReceivedMessages(database, viewerId) {
   return queryRows(
     database,
     `SELECT c.id AS conversation_id, m.id, ${buildMemberJson("m.sender_id")} AS sender
      FROM conversations c, LATERAL (
        SELECT * FROM messages
-       WHERE conversation_id = c.id AND status = 'visible'
-         AND sender_id = ${buildOtherMemberId("$1")}
+       WHERE conversation_id = c.id AND sender_id = ${buildOtherMemberId("$1")}
+         AND (status = 'visible'
+           OR (SELECT status FROM users WHERE id = sender_id) <> 'deleted')
        ORDER BY sequence_number DESC LIMIT 1
      ) m
      WHERE c.member_a = $1 OR c.member_b = $1 ORDER BY m.created_at DESC`,
     [viewerId]
+  );
+}
+
+/** Returns the thread's latest visible message to `viewerId`, unless they have reported it. */
+export function findLatestUnreportedMessage(
+  database,
+  viewerId,
+  conversationId
+) {
+  return queryRow(
+    database,
+    `SELECT id FROM (
+       SELECT id FROM messages
+       WHERE conversation_id = $2 AND sender_id <> $1 AND status = 'visible'
+       ORDER BY sequence_number DESC LIMIT 1
+     ) m
+     WHERE NOT EXISTS (SELECT FROM reports WHERE message_id = m.id AND reporter_id = $1)`,
+    [viewerId, conversationId]
   );
 }
