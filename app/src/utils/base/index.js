@@ -4,4 +4,5 @@ export * from "./dates.js";
 export * from "./dismissKey.js";
 export * from "./errors.js";
 export * from "./focus.js";
+export * from "./pressPosition.js";
 export * from "./toast.js";

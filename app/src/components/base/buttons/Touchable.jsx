@@ -1,6 +1,6 @@
 import { Platform, Pressable, StyleSheet } from "react-native";
 
-import { recordPressedElement } from "#utils";
+import { recordPressedElement, recordPressPosition } from "#utils";
 
 // The ARIA activation keys that Pressable does not handle itself.
 const ACTIVATION_KEY_BY_ROLE = {
@@ -21,6 +21,7 @@ export function Touchable({
 }) {
   function handlePress(event) {
     recordPressedElement(event?.currentTarget);
+    recordPressPosition(event);
     onPress?.();
   }
 

@@ -12,6 +12,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { SPRING } from "#styles";
 import { focusElement, subscribeToDismissKey } from "#utils";
 
+import { DoubleTapGuard } from "./DoubleTapGuard.jsx";
 import { InertView } from "./InertView.jsx";
 import {
   OverlayRegistryContext,
@@ -67,6 +68,7 @@ export function OverlayFrame({
         <OverlayProgressContext value={progress}>
           {children}
         </OverlayProgressContext>
+        {isOpen && <DoubleTapGuard />}
       </View>
     </InertView>
   );
