@@ -173,6 +173,33 @@ test("completes account deletion when the socket is revoked before the response"
   assert.equal(device.getState("session").signOutReason, "deleted");
 });
 
+for (const isSocketConnected of [true, false]) {
+  test(`reports an account deletion whose response is lost, with isSocketConnected ${isSocketConnected}`, async (t) => {
+    const { device, transport } = await startFixture(t);
+    const { session } = device.runtime;
+    device.controls.setOnline(isSocketConnected);
+    transport.interceptResponse = async (requestLine) => {
+      if (/deletion/.test(requestLine)) throw new Error("Response lost");
+    };
+    await Promise.allSettled([session.deleteAccount({ eraseMessages: false })]);
+    if (!isSocketConnected) await assert.rejects(session.refreshUser());
+    await waitUntil(() => getStatus(device) === "signed_out");
+    assert.equal(device.getState("session").signOutReason, "deleted");
+  });
+}
+
+test("reports an expiry after a deletion request that never reached the server", async (t) => {
+  const { device, transport } = await startFixture(t);
+  const { api, session } = device.runtime;
+  transport.isHttpDown = true;
+  await assert.rejects(session.deleteAccount({ eraseMessages: false }));
+  transport.clearFaults();
+  await session.refreshUser();
+  await Promise.allSettled([api.auth.signOut()]);
+  await waitUntil(() => getStatus(device) === "signed_out");
+  assert.equal(device.getState("session").signOutReason, "expired");
+});
+
 test("connects after the agreement, and signs out with the reason of a refusal", async (t) => {
   const device = createDevice({ apiUrl: server.url });
   t.after(() => device.stop());

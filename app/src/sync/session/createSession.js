@@ -1,5 +1,6 @@
 import { isRefusalCode } from "@porchside/common";
 
+import { isTransientError } from "../../services/api/ApiError.js";
 import { createApi } from "../../services/api/index.js";
 import { resetMemberStores } from "../../stores/createStores.js";
 import { ignoreError } from "../../utils/data/tasks.js";
@@ -13,6 +14,8 @@ export function createSession(context, { onOpen, onClose }) {
   const { tokenStore } = services;
   const store = stores.session;
   let pendingErasure = Promise.resolve();
+  // True from a deletion request with an unknown result until the account is next fetched.
+  let isDeletionUnconfirmed = false;
 
   function eraseDeviceData() {
     pendingErasure = Promise.allSettled([
@@ -31,6 +34,7 @@ export function createSession(context, { onOpen, onClose }) {
   }
 
   function openSession(token, storedValues) {
+    isDeletionUnconfirmed = false;
     resetMemberStores(stores);
     stores.preferences.setState(storedValues.preferences ?? {});
     store.setState({ token, signOutReason: null });
@@ -62,7 +66,8 @@ export function createSession(context, { onOpen, onClose }) {
 
   return {
     setUser,
-    expireSession: () => closeSession("expired"),
+    expireSession: () =>
+      closeSession(isDeletionUnconfirmed ? "deleted" : "expired"),
 
     /** Opens the stored session without the network, unless `signal` aborts first. */
     async restoreSession(signal) {
@@ -97,7 +102,9 @@ export function createSession(context, { onOpen, onClose }) {
 
     async refreshUser() {
       const previousUser = store.getState().user;
+      const followsDeletionRequest = isDeletionUnconfirmed;
       const user = await api.account.getUser();
+      if (followsDeletionRequest) isDeletionUnconfirmed = false;
       // A user:changed event during the request is newer than the response.
       if (store.getState().user === previousUser) await setUser(user);
     },
@@ -139,8 +146,13 @@ export function createSession(context, { onOpen, onClose }) {
       try {
         await api.account.deleteAccount({ eraseMessages });
       } catch (error) {
-        // The revoked socket can end the session before the response arrives.
-        if (error.code !== "session_ended") throw error;
+        const isUnanswered = isTransientError(error);
+        isDeletionUnconfirmed ||= isUnanswered;
+        // The revoked socket can end the session before the response arrives or is lost.
+        const isRevoked =
+          error.code === "session_ended" ||
+          (isUnanswered && store.getState().signOutReason === "expired");
+        if (!isRevoked) throw error;
         store.setState({ signOutReason: "deleted" });
         return;
       }
