@@ -53,6 +53,13 @@ test("shows the notice and policy links, then the cause of each failed code requ
   await expect(alert).toContainText("We can’t reach Porchside");
 
   proxy.resume();
+  server.setMailRejecting(true);
+  await page.getByLabel("Email address").fill("mistyped@example.test");
+  await getButton(page, "Send code").click();
+  await expect(alert).toContainText("Check the address");
+
+  server.setMailRejecting(false);
+  await page.getByLabel("Email address").fill(EMAIL);
   for (let index = 0; index < RATE_LIMITS.codesPerEmail.count; index += 1) {
     await requestSignInCode(server, EMAIL);
   }

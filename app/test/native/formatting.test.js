@@ -31,7 +31,11 @@ test.each([
   [{ code: "rate_limited", retry_after_ms: 400 }, "in 1 second."],
   [{ code: "rate_limited", retry_after_ms: 61_000 }, "in 2 minutes."],
   [
-    { code: "service_unavailable", message: "status code 502" },
+    {
+      code: "service_unavailable",
+      message: "status code 502",
+      isProxyError: true,
+    },
     "having trouble",
   ],
   [

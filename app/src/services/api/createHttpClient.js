@@ -6,7 +6,13 @@ import { ApiError } from "./ApiError.js";
 function convertError({ response, code, message }) {
   if (response?.data?.error?.code) return new ApiError(response.data.error);
   // A response without the server's error body comes from a proxy.
-  if (response) return new ApiError({ code: "service_unavailable", message });
+  if (response) {
+    return new ApiError({
+      code: "service_unavailable",
+      message,
+      isProxyError: true,
+    });
+  }
   const isTimeout = code === axios.AxiosError.ETIMEDOUT;
   return new ApiError({ code: isTimeout ? "timeout" : "unreachable", message });
 }

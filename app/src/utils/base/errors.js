@@ -5,13 +5,15 @@ import { formatDuration } from "./dates.js";
 
 const t = i18n.getFixedT(null, null, "base.errors");
 
-// These errors can arise outside the server, with a technical message.
-const TRANSPORT_ERROR_CODES = ["timeout", "unreachable", "service_unavailable"];
+// These errors arise outside the server, with a technical message.
+const TRANSPORT_ERROR_CODES = ["timeout", "unreachable"];
 
 /** Returns the text to show a member for an ApiError or any other error. */
 export function getErrorMessage(error) {
   const { code, message, retry_after_ms: retryAfterMs } = error;
-  if (TRANSPORT_ERROR_CODES.includes(code)) return t(code);
+  if (TRANSPORT_ERROR_CODES.includes(code) || error.isProxyError) {
+    return t(code);
+  }
   if (retryAfterMs) {
     return t("rateLimited", { duration: formatDuration(retryAfterMs) });
   }
