@@ -89,6 +89,40 @@ test("dials 988 from the crisis sheet before sign-in", async () => {
   expect(services.controls.openedUrls).toEqual(["tel:988"]);
 });
 
+test("an overlay briefly covers the position of the tap that opened it", async () => {
+  await renderApp();
+  await fireEventAsync.press(await findControl("988 crisis help"), {
+    nativeEvent: { pageX: 300, pageY: 60 },
+  });
+  expect(screen.getByTestId("double-tap-guard")).toHaveStyle({
+    left: 252,
+    top: 12,
+    width: 96,
+    height: 96,
+  });
+  await act(async () => jest.advanceTimersByTime(500));
+  expect(screen.queryByTestId("double-tap-guard")).toBeNull();
+
+  // A press without coordinates comes from a key or assistive technology.
+  await pressControl("Close");
+  await pressControl("988 crisis help");
+  await findControl("Call 988");
+  expect(screen.queryByTestId("double-tap-guard")).toBeNull();
+});
+
+test("Android back asks before leaving the agreement form", async () => {
+  const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+  addBackListener.mockClear();
+  await renderApp({ user: { ...TEST_USER, agreed_at: null } });
+  const listeners = addBackListener.mock.calls.map(([, listener]) => listener);
+  // BackHandler calls the newest listener first, until one returns true.
+  await act(async () => listeners.reverse().some((listener) => listener()));
+  expect(queryButton("Join Porchside")).toBeNull();
+  expect(
+    screen.getByRole("heading", { name: "Sign out for now?" })
+  ).toBeOnTheScreen();
+});
+
 test("a sheet hides the screen but not 988 from assistive technology, and closes on back", async () => {
   const addBackListener = jest.spyOn(BackHandler, "addEventListener");
   await renderApp();

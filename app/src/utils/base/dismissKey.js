@@ -1,5 +1,15 @@
 import { BackHandler, Platform } from "react-native";
 
+/** Calls `listener` on Android back. Returns the unsubscribe function, except in a browser. */
+export function subscribeToBackButton(listener) {
+  if (Platform.OS === "web") return;
+  const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+    listener();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
 /** Calls `listener` on Android back or Escape. Returns the unsubscribe function. */
 export function subscribeToDismissKey(listener) {
   if (Platform.OS === "web") {
@@ -10,9 +20,5 @@ export function subscribeToDismissKey(listener) {
     document.addEventListener("keydown", handleKeyDown, true);
     return () => document.removeEventListener("keydown", handleKeyDown, true);
   }
-  const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-    listener();
-    return true;
-  });
-  return () => subscription.remove();
+  return subscribeToBackButton(listener);
 }
