@@ -1,4 +1,5 @@
 import { getMessageRow, openChat } from "../support/chat.js";
+import { failHeldRequests, holdRequests } from "../support/faults.js";
 import {
   expect,
   getButton,
@@ -25,7 +26,8 @@ test("a member blocks from the profile sheet, unblocks in Settings and opens a t
     author.rooms.main,
     "Good evening"
   );
-  const page = await openApp({ member: await createMember() });
+  const member = await createMember();
+  const page = await openApp({ member });
   const profile = getDialog(page, "Profile");
   const openProfile = () =>
     getMessageRow(page, body).getByText(author.displayName).click();
@@ -37,7 +39,15 @@ test("a member blocks from the profile sheet, unblocks in Settings and opens a t
   await expect(profile).toContainText("You’re offline");
   await goOnline(page);
   await getButton(profile, "Block").click();
-  await getButton(getDialog(page, "Block night_owl?"), "Block").click();
+  const blockDialog = getDialog(page, "Block night_owl?");
+  await holdRequests(page, "**/blocks/*");
+  await getButton(blockDialog, "Block").click();
+  await expect(getButton(blockDialog, "Cancel")).toBeDisabled();
+  await page.keyboard.press("Escape");
+  failHeldRequests(page);
+  await expect(blockDialog).toContainText("We can’t reach Porchside");
+  await page.unroute("**/blocks/*");
+  await getButton(blockDialog, "Block").click();
   await expect(getButton(profile, "Unblock")).toBeVisible();
   await expect(getButton(profile, "Message")).toHaveCount(0);
   await expect(page.getByText(body)).toHaveCount(0);
@@ -55,6 +65,12 @@ test("a member blocks from the profile sheet, unblocks in Settings and opens a t
   await openProfile();
   await getButton(profile, "Message").click();
   await expect(page.getByRole("heading", { name: "night_owl" })).toBeVisible();
+
+  await author.sendMessageOrThrow(await author.openThread(member), "Hello");
+  await getButton(page, "Report").waitFor();
+  await getButton(page, "Block").click();
+  await getButton(blockDialog, "Block").click();
+  await expect(page.getByRole("heading", { name: "Main" })).toBeVisible();
 });
 
 test("a member reports a conversation after its sender has blocked them", async ({
@@ -88,4 +104,16 @@ test("a member reports a conversation after its sender has blocked them", async 
   expect(await fetchQueueItems(moderator)).toMatchObject([
     { message: { id }, room_title: null, report_count: 1 },
   ]);
+
+  await page.keyboard.press("Escape");
+  await holdRequests(page, "**/reports");
+  await reportConversation();
+  await expect(getButton(page, "Send report")).toHaveAttribute(
+    "aria-busy",
+    "true"
+  );
+  await page.keyboard.press("Escape");
+  await expect(getDialog(page, "Close while it’s sending?")).toContainText(
+    "may still arrive"
+  );
 });

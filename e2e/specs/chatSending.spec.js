@@ -54,6 +54,13 @@ test("acceptance 4: a room message and a reaction, sent by keyboard alone, arriv
     "aria-pressed",
     "false"
   );
+
+  await sendText(senderPage, `Tall${"\n".repeat(1990)}end`);
+  const tallRow = getMessageRow(readerPage, /^Tall/);
+  const getHeight = async () => (await tallRow.boundingBox()).height;
+  expect(await getHeight()).toBeLessThan(400);
+  await getButton(tallRow, "Show more").click();
+  await expect.poll(getHeight).toBeGreaterThan(40_000);
 });
 
 test("acceptance 5: a block hides room messages and rejects direct messages", async ({

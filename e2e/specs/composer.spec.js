@@ -7,7 +7,9 @@ import {
 } from "../support/composer.js";
 import {
   expect,
+  getButton,
   goOffline,
+  goOnline,
   longPress,
   selectTab,
   test,
@@ -195,7 +197,21 @@ test("replaces the editor during a suspension and in a former member's thread", 
   );
   await expect(textarea).toHaveValue("A draft");
 
+  await getButton(page, "I’ve read these 3 notices").click();
+  await goOffline(page);
+  await input.press("Enter");
+  await expect(input).toHaveValue("");
+  await input.fill("A second draft");
   await peer.requestOrThrow("POST", "/me/deletion", { confirmation: "DELETE" });
+  await goOnline(page);
   await expect(composer).toContainText("This conversation is read-only");
   await expect(textarea).toHaveCount(0);
+
+  const readClipboard = () =>
+    page.evaluate(() => navigator.clipboard.readText());
+  await getButton(page, "Copy").click();
+  await expect.poll(readClipboard).toBe("A draft");
+  await expect(getButton(page, "Edit")).toHaveCount(0);
+  await getButton(page, "Copy your draft").click();
+  await expect.poll(readClipboard).toBe("A second draft");
 });

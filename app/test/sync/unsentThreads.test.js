@@ -109,3 +109,23 @@ for (const blocker of ["member", "peer"]) {
     assert.equal(device.getQueryData(queryKeys.conversation(threadId)), null);
   });
 }
+
+for (const blocker of ["member", "peer"]) {
+  test(`keeps an unlisted placeholder for a draft after a block by the ${blocker}`, async (t) => {
+    const { member, peer, threadId, device } = await startFixture(t);
+    await peer.sendMessageOrThrow(threadId, "Peer text");
+    await waitUntil(() => device.getSummary(threadId));
+    await device.openConversation(threadId);
+    device.runtime.drafts.updateDraft(threadId, { text: "Draft text" });
+    await (blocker === "peer"
+      ? peer.requestOrThrow("PUT", `/blocks/${member.id}`)
+      : device.runtime.blocks.blockMember(peer.id));
+    await device.runtime.synchronizeState();
+
+    assert.equal(
+      (await fetchConversation(device, threadId)).is_placeholder,
+      true
+    );
+    assert.deepEqual(getThreads(device), []);
+  });
+}

@@ -6,6 +6,7 @@ export * from "./buttons/CrisisButton.jsx";
 export * from "./buttons/IconButton.jsx";
 export * from "./buttons/Touchable.jsx";
 export * from "./display/Avatar.jsx";
+export * from "./display/ClampedText.jsx";
 export * from "./display/CountBadge.jsx";
 export * from "./display/ExpectationList.jsx";
 export * from "./display/FactList.jsx";

@@ -2,10 +2,12 @@ import { Pressable, View } from "react-native";
 
 import { createThemedStyles, RADII, SPACING } from "#styles";
 
-import { AccentGradient, Text } from "../base/index.js";
+import { AccentGradient, ClampedText } from "../base/index.js";
 import { PHOTO_WIDTH } from "./metrics.js";
 
 const SENDER_CORNER_RADIUS = 4;
+// Prose of the maximum length wraps to about 60 lines.
+const MAX_LINE_COUNT = 100;
 
 /** A message's surface: the elements `quote` and `photo`, then `text` or `children`. */
 export function Bubble({
@@ -36,12 +38,12 @@ export function Bubble({
         {quote}
         {photo && <View style={styles.photo}>{photo}</View>}
         {Boolean(text) && (
-          <Text
+          <ClampedText
+            text={text}
+            maxLineCount={MAX_LINE_COUNT}
             color={isOwn ? "onAccent" : "text"}
             style={[styles.text, (quote || photo) && styles.followingText]}
-          >
-            {text}
-          </Text>
+          />
         )}
         {children}
       </Surface>

@@ -52,10 +52,15 @@ function FailureText({ children }) {
   );
 }
 
-function Rejection({ error, onRetry, onEdit, onDiscard }) {
+function Rejection({ error, onRetry, onEdit, onCopy, onDiscard }) {
   const { t } = useTranslation(undefined, { keyPrefix: "chat.pending" });
   const styles = useStyles();
-  const handlers = { retry: onRetry, edit: onEdit, discard: onDiscard };
+  const handlers = {
+    retry: onRetry,
+    edit: onEdit,
+    copy: onCopy,
+    discard: onDiscard,
+  };
 
   function describeCause() {
     if (error.field === "reply_to_message_id") return t("originalGone");
@@ -69,15 +74,17 @@ function Rejection({ error, onRetry, onEdit, onDiscard }) {
         <FailureText>{describeCause()}</FailureText>
       </View>
       <View style={styles.actions}>
-        {Object.entries(handlers).map(([name, onPress]) => (
-          <Button
-            key={name}
-            label={t(name)}
-            variant="text"
-            isCompact
-            onPress={onPress}
-          />
-        ))}
+        {Object.entries(handlers)
+          .filter(([, onPress]) => onPress)
+          .map(([name, onPress]) => (
+            <Button
+              key={name}
+              label={t(name)}
+              variant="text"
+              isCompact
+              onPress={onPress}
+            />
+          ))}
       </View>
     </View>
   );

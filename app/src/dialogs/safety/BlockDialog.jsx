@@ -16,9 +16,13 @@ export function BlockDialog({ member, showsToast = true, onClose, onBlocked }) {
     mutationFn: ({ id }) => blocks.blockMember(id),
     onSuccess(_, { display_name: name }) {
       if (showsToast) showToast(t("success", { name }));
-      onBlocked?.();
     },
   });
+
+  function handleSuccess() {
+    onClose();
+    onBlocked?.();
+  }
 
   return (
     <ConfirmDialog
@@ -29,7 +33,7 @@ export function BlockDialog({ member, showsToast = true, onClose, onBlocked }) {
       isDestructive
       isBusy={isPending}
       error={error}
-      onConfirm={() => mutate(member, { onSuccess: () => onClose() })}
+      onConfirm={() => mutate(member, { onSuccess: handleSuccess })}
       onClose={onClose}
     >
       <FactList

@@ -1,15 +1,18 @@
+import Clock from "lucide-react-native/icons/clock";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmDialog } from "#components";
 
-/** Confirms the closing of a form that holds unsent text. */
-export function DiscardDialog({ isOpen, onDiscard, onClose }) {
-  const { t } = useTranslation(undefined, { keyPrefix: "safety.discard" });
+/** Confirms the closing of a form that holds unsent text, or whose request `isPending`. */
+export function DiscardDialog({ isOpen, isPending, onDiscard, onClose }) {
+  const { t } = useTranslation(undefined, {
+    keyPrefix: isPending ? "safety.discardPending" : "safety.discard",
+  });
   return (
     <ConfirmDialog
       isOpen={isOpen}
-      icon={Trash}
+      icon={isPending ? Clock : Trash}
       title={t("title")}
       message={t("message")}
       confirmLabel={t("confirm")}

@@ -10,7 +10,6 @@ import {
   useConversation,
   useCurrentUser,
   useOpenConversation,
-  usePendingMessages,
   usePreference,
 } from "#hooks";
 
@@ -27,7 +26,6 @@ export function Chat({ conversationId, isFocused, onBack, onOpenThread }) {
   const [concealsAllPhotos] = usePreference("concealsPhotos");
   const conversationQuery = useConversation(conversationId);
   const conversation = conversationQuery.data;
-  const entries = usePendingMessages(conversationId);
   const [view, viewActions] = useChatView();
   useOpenConversation(conversationId, isFocused);
 
@@ -35,7 +33,6 @@ export function Chat({ conversationId, isFocused, onBack, onOpenThread }) {
   const chat = {
     conversationId,
     conversation,
-    entries,
     view,
     viewActions,
     isReconnecting,
@@ -45,6 +42,7 @@ export function Chat({ conversationId, isFocused, onBack, onOpenThread }) {
   };
 
   const member = conversation?.member;
+  const name = conversation?.title ?? member?.display_name;
   const profileProps = member?.id && {
     subtitle: t("threadSubtitle"),
     titleActionLabel: t("profile", { name: member.display_name }),
@@ -53,7 +51,7 @@ export function Chat({ conversationId, isFocused, onBack, onOpenThread }) {
 
   return (
     <Screen
-      title={conversation?.title ?? member?.display_name ?? t("title")}
+      title={name ?? t("title")}
       subtitle={conversation?.kind === "room" && t("roomSubtitle")}
       onBack={onBack}
       {...profileProps}
@@ -73,7 +71,13 @@ export function Chat({ conversationId, isFocused, onBack, onOpenThread }) {
           />
           {isReconnecting && <ReconnectingBanner />}
         </View>
-        {conversation && <Composer conversation={conversation} />}
+        {conversation && (
+          <Composer
+            conversationId={conversationId}
+            name={name}
+            isReadOnly={conversation.is_read_only}
+          />
+        )}
       </KeyboardAvoidingView>
       <ChatOverlays chat={chat} onBack={onBack} onOpenThread={onOpenThread} />
     </Screen>

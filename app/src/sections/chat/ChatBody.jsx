@@ -15,6 +15,7 @@ import {
   useIsAppActive,
   useIsOnline,
   useMessageWindow,
+  usePendingMessages,
   useRuntime,
 } from "#hooks";
 import { ROOM_APPEARANCES } from "#styles";
@@ -28,7 +29,8 @@ export function ChatBody({ chat, conversationQuery, isFocused, onBack }) {
   const runtime = useRuntime();
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
-  const { conversationId, conversation, entries, viewerId } = chat;
+  const { conversationId, conversation, viewerId } = chat;
+  const entries = usePendingMessages(conversationId);
   const messageWindow = useMessageWindow(conversationId);
   const { messages, isLoaded } = messageWindow;
   const isReady = isLoaded && Boolean(conversation);
@@ -44,7 +46,11 @@ export function ChatBody({ chat, conversationQuery, isFocused, onBack }) {
       title: t(`${key}.title`),
       message: t(`${key}.message`),
     });
-    if (conversation === null || error?.code === "not_found") {
+    if (
+      conversation === null ||
+      conversation?.is_placeholder ||
+      error?.code === "not_found"
+    ) {
       return (
         <EmptyState icon={MessageCircleOff} {...getTexts("inaccessible")}>
           <Button label={t("inaccessible.back")} onPress={onBack} />
@@ -72,7 +78,11 @@ export function ChatBody({ chat, conversationQuery, isFocused, onBack }) {
   return (
     <>
       {hasItems ? (
-        <MessageList chat={chat} messageWindow={messageWindow} />
+        <MessageList
+          chat={chat}
+          messageWindow={messageWindow}
+          entries={entries}
+        />
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"

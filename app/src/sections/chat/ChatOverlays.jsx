@@ -1,6 +1,6 @@
 import { PhotoViewer } from "#components";
 import { BlockDialog, DeleteMessageDialog } from "#dialogs";
-import { usePhotoSource, useSelectedMessage } from "#hooks";
+import { usePendingMessages, usePhotoSource, useSelectedMessage } from "#hooks";
 import {
   MemberProfileSheet,
   MessageActionSheet,
@@ -31,9 +31,16 @@ function MessagePhotoViewer({ chat: { conversationId, view, viewActions } }) {
   );
 }
 
+function SelectedEntrySheet({ conversationId, clientId, onClose }) {
+  const entry = usePendingMessages(conversationId).find(
+    ({ client_id }) => client_id === clientId
+  );
+  return <PendingActionSheet entry={entry} onClose={onClose} />;
+}
+
 /** The sheets, dialogs and photo viewer of a chat. Each closes with its message's visibility. */
 export function ChatOverlays({ chat, onBack, onOpenThread }) {
-  const { conversationId, conversation, entries, view, viewActions } = chat;
+  const { conversationId, conversation, view, viewActions } = chat;
   const { name: openName, subject } = view.overlay ?? {};
   const isRoom = conversation?.kind === "room";
 
@@ -58,10 +65,9 @@ export function ChatOverlays({ chat, onBack, onOpenThread }) {
         canPost={chat.canPost}
         onOpenOverlay={viewActions.openOverlay}
       />
-      <PendingActionSheet
-        entry={entries.find(
-          (entry) => entry.client_id === getSubject("pendingActions")
-        )}
+      <SelectedEntrySheet
+        conversationId={conversationId}
+        clientId={getSubject("pendingActions")}
         onClose={createCloseHandler("pendingActions")}
       />
       <DeleteMessageDialog {...getMessageProps("delete")} />

@@ -33,12 +33,12 @@ import { PendingRow } from "./PendingRow.jsx";
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
-/** The messages of `messageWindow`, oldest first, then the send queue's entries. */
-export function MessageList({ chat, messageWindow }) {
+/** The messages of `messageWindow`, oldest first, then the send queue's `entries`. */
+export function MessageList({ chat, messageWindow, entries }) {
   const { t } = useTranslation(undefined, { keyPrefix: "chat.list" });
   const runtime = useRuntime();
   const listRef = useRef(null);
-  const { conversationId, conversation, entries, viewerId, viewActions } = chat;
+  const { conversationId, conversation, viewerId, viewActions } = chat;
   const { messages, isLoaded, hasOlder } = messageWindow;
 
   const items = useMemo(() => messages.concat(entries), [messages, entries]);
@@ -108,7 +108,12 @@ export function MessageList({ chat, messageWindow }) {
       onQuotePress: showOriginal,
     };
     const row = isPendingItem(item) ? (
-      <PendingRow {...rowProps} entry={item} viewActions={viewActions} />
+      <PendingRow
+        {...rowProps}
+        entry={item}
+        canPost={chat.canPost}
+        viewActions={viewActions}
+      />
     ) : (
       <MessageRow
         {...rowProps}

@@ -15,6 +15,7 @@ import { ReplyQuote } from "./ReplyQuote.jsx";
 /** The row of a send queue `entry`. Every other prop is a primitive or stable. */
 export const PendingRow = memo(function PendingRow({
   entry,
+  canPost,
   isGroupEnd,
   viewActions,
   onQuotePress,
@@ -22,7 +23,7 @@ export const PendingRow = memo(function PendingRow({
 }) {
   const { t } = useTranslation(undefined, { keyPrefix: "chat.message" });
   const { sendQueue, services } = useRuntime();
-  const { editEntry } = useMessageCommands();
+  const { copyText, editEntry } = useMessageCommands();
   const { client_id: clientId } = entry;
   const photoUri = entry.photo?.uri;
   const source = useMemo(
@@ -72,7 +73,9 @@ export const PendingRow = memo(function PendingRow({
         entry={entry}
         isExplained={isGroupEnd}
         onRetry={retryMessage}
-        onEdit={() => editEntry(entry)}
+        // Editing moves the entry to the editor, which requires `canPost`.
+        onEdit={canPost && (() => editEntry(entry))}
+        onCopy={!canPost && entry.body && (() => copyText(entry.body))}
         onDiscard={() => sendQueue.discardMessage(clientId)}
       />
     </RowFrame>

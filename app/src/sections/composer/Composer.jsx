@@ -1,4 +1,5 @@
 import Lock from "lucide-react-native/icons/lock";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,16 +8,21 @@ import { Banner } from "#components";
 import { useCurrentUser, useToastOffset } from "#hooks";
 import { createThemedStyles, RADII, SPACING } from "#styles";
 
+import { CopyDraftButton } from "./CopyDraftButton.jsx";
 import { DraftEditor } from "./DraftEditor.jsx";
 import { SuspensionNotice } from "./SuspensionNotice.jsx";
 
 /** The bottom of a chat, safe area included: the editor, or the reason for its absence. */
-export function Composer({ conversation }) {
+export const Composer = memo(function Composer({
+  conversationId,
+  name,
+  isReadOnly,
+}) {
   const { t } = useTranslation(undefined, { keyPrefix: "composer.readOnly" });
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
-  const canPost = user?.status !== "suspended" && !conversation.is_read_only;
+  const canPost = user?.status !== "suspended" && !isReadOnly;
   const handleLayout = useToastOffset();
 
   return (
@@ -31,22 +37,23 @@ export function Composer({ conversation }) {
     >
       {canPost ? (
         <DraftEditor
-          key={conversation.id}
-          conversationId={conversation.id}
-          name={conversation.title ?? conversation.member.display_name}
+          key={conversationId}
+          conversationId={conversationId}
+          name={name}
         />
       ) : (
         <ScrollView role="group" tabIndex={0} alwaysBounceVertical={false}>
-          {conversation.is_read_only ? (
+          {isReadOnly ? (
             <Banner icon={Lock} title={t("title")} message={t("message")} />
           ) : (
             <SuspensionNotice suspendedUntil={user.suspended_until} />
           )}
+          <CopyDraftButton conversationId={conversationId} />
         </ScrollView>
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, elevation }) => ({
   bar: {

@@ -2,9 +2,17 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { MessagePanel, MessagePhoto, PhotoViewer, Text } from "#components";
+import {
+  ClampedText,
+  MessagePanel,
+  MessagePhoto,
+  PhotoViewer,
+  Text,
+} from "#components";
 import { usePhotoSource, useScreenOverlay } from "#hooks";
 import { SPACING } from "#styles";
+
+const MAX_LINE_COUNT = 40;
 
 function ReviewPhoto({ message, reportedMessageId }) {
   const {
@@ -50,7 +58,9 @@ export function ReviewMessage({
   const { body, photo_path: photoPath } = message;
   return (
     <MessagePanel name={message.sender.display_name} {...panelProps}>
-      {Boolean(body) && <Text>{body}</Text>}
+      {Boolean(body) && (
+        <ClampedText text={body} maxLineCount={MAX_LINE_COUNT} />
+      )}
       {Boolean(photoPath) && (
         <ReviewPhoto message={message} reportedMessageId={reportedMessageId} />
       )}

@@ -35,7 +35,7 @@ export function AboutLinks() {
   const { t } = useTranslation(undefined, { keyPrefix: "settings.about" });
   const { supportEmail } = useResources();
   const { openPublicPage, failedContact } = useContactLink();
-  const emailSupport = useMailLink(supportEmail, t("supportCopied"));
+  const emailSupport = useMailLink(supportEmail);
 
   return (
     <>

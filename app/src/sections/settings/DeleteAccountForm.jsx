@@ -1,4 +1,5 @@
 import { FORMER_MEMBER, RETENTION_DAYS } from "@porchside/common";
+import Ban from "lucide-react-native/icons/ban";
 import Flag from "lucide-react-native/icons/flag";
 import ImageIcon from "lucide-react-native/icons/image";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
@@ -50,6 +51,7 @@ export function DeleteAccountForm({ onCancel }) {
           title={t("retained.title")}
           facts={[
             createFact(MessagesSquare, "retained.messages"),
+            createFact(Ban, "retained.blocks"),
             createFact(Flag, "retained.reports"),
           ]}
         />

@@ -10,6 +10,7 @@ import {
   Sheet,
   Text,
 } from "#components";
+import { DiscardDialog } from "#dialogs";
 import { useModerationMutation, useOverlayState } from "#hooks";
 
 /**
@@ -29,53 +30,68 @@ export function SanctionSheet({
   children,
 }) {
   const { t } = useTranslation(undefined, { keyPrefix: "moderation.sanction" });
-  const [{ reason, isValidated }, updateValues] = useOverlayState(message?.id, {
+  const [values, updateValues] = useOverlayState(message?.id, {
     reason: initialReason,
     isValidated: false,
+    isConfirmingClose: false,
   });
+  const { reason, isValidated } = values;
   const { submitAction, isPending, error } = useModerationMutation(
     message?.id,
     onSuccess
   );
 
   function submitForm() {
-    updateValues({ isValidated: true });
+    updateValues({ isValidated: true, isConfirmingClose: false });
     if (reason) submitAction((api) => sendRequest(api, reason), successMessage);
   }
 
+  function requestClose() {
+    if (isPending) updateValues({ isConfirmingClose: true });
+    else onClose();
+  }
+
   return (
-    <Sheet
-      isOpen={Boolean(message)}
-      title={title}
-      onClose={onClose}
-      footer={
-        <>
-          {isValidated && !reason && (
-            <FieldError message={t("missingReason")} />
-          )}
-          <ErrorBanner error={error} />
-          <Button
-            label={submitLabel}
-            variant="danger"
-            isBusy={isPending}
-            onPress={submitForm}
-          />
-        </>
-      }
-    >
-      <MessageExcerpt message={message} />
-      {children}
-      <ReasonPicker
-        label={t("reasonLabel")}
-        value={reason}
-        onChange={(nextReason) => updateValues({ reason: nextReason })}
+    <>
+      <Sheet
+        isOpen={Boolean(message)}
+        title={title}
+        onClose={requestClose}
+        footer={
+          <>
+            {isValidated && !reason && (
+              <FieldError message={t("missingReason")} />
+            )}
+            <ErrorBanner error={error} />
+            <Button
+              label={submitLabel}
+              variant="danger"
+              isBusy={isPending}
+              onPress={submitForm}
+            />
+          </>
+        }
+      >
+        <MessageExcerpt message={message} />
+        {children}
+        <ReasonPicker
+          label={t("reasonLabel")}
+          value={reason}
+          onChange={(nextReason) => updateValues({ reason: nextReason })}
+        />
+        {reason === "self_harm_risk" && (
+          <Banner tone="warning" message={t("selfHarmGuidance")} />
+        )}
+        <Text variant="caption" color="textMuted">
+          {explanation}
+        </Text>
+      </Sheet>
+      <DiscardDialog
+        isOpen={isPending && values.isConfirmingClose}
+        isPending
+        onDiscard={onClose}
+        onClose={() => updateValues({ isConfirmingClose: false })}
       />
-      {reason === "self_harm_risk" && (
-        <Banner tone="warning" message={t("selfHarmGuidance")} />
-      )}
-      <Text variant="caption" color="textMuted">
-        {explanation}
-      </Text>
-    </Sheet>
+    </>
   );
 }

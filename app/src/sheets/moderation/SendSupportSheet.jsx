@@ -46,7 +46,8 @@ export function SendSupportSheet({ message, onClose }) {
   }
 
   function requestClose() {
-    if (body && body !== template) updateValues({ isConfirmingDiscard: true });
+    const isEdited = body && body !== template;
+    if (isEdited || isPending) updateValues({ isConfirmingDiscard: true });
     else onClose();
   }
 
@@ -82,6 +83,7 @@ export function SendSupportSheet({ message, onClose }) {
       </Sheet>
       <DiscardDialog
         isOpen={isConfirmingDiscard}
+        isPending={isPending}
         onDiscard={onClose}
         onClose={() => updateValues({ isConfirmingDiscard: false })}
       />

@@ -7,7 +7,7 @@ import { useCrisisSheet, useMailLink } from "#hooks";
 
 function AppealLink({ email }) {
   const { t } = useTranslation(undefined, { keyPrefix: "safety.notices" });
-  const openMailApp = useMailLink(email, t("addressCopied"));
+  const openMailApp = useMailLink(email);
 
   return (
     <ListRow

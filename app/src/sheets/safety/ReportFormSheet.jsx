@@ -144,6 +144,7 @@ export function ReportFormSheet({
       </Sheet>
       <DiscardDialog
         isOpen={values.isConfirmingDiscard}
+        isPending={isPending}
         onDiscard={onClose}
         onClose={() => updateValues({ isConfirmingDiscard: false })}
       />

@@ -133,6 +133,7 @@ export function createLists(context) {
           ? unsentThreads.createPlaceholder(summary.id)
           : applyChanges(summary)
       );
+      queries.updateLocalRows();
     },
 
     applyAccountDeletion({ member_id, has_erased_messages }) {

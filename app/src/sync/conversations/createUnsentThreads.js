@@ -41,14 +41,8 @@ export function createUnsentThreads({ stores, queryClient }) {
     selectConversationIds(stores.sendQueue.getState());
   const hasEntries = (conversationId) =>
     getConversationIds().includes(conversationId);
-
-  // Editing a rejected entry moves it to the draft, which needs the open placeholder.
-  function isEditingInPlaceholder(id) {
-    return (
-      queryClient.getQueryData(queryKeys.conversation(id))?.is_placeholder &&
-      hasDraftContent(stores.drafts.getState()[id] ?? EMPTY_DRAFT)
-    );
-  }
+  const hasDraft = (conversationId) =>
+    hasDraftContent(stores.drafts.getState()[conversationId] ?? EMPTY_DRAFT);
 
   function selectUnlistedIds(conversationIds, threads) {
     const rooms = queryClient.getQueryData(queryKeys.rooms) ?? [];
@@ -87,9 +81,7 @@ export function createUnsentThreads({ stores, queryClient }) {
 
     /** Returns the summary of an inaccessible thread, or null when it has no unsent text. */
     createPlaceholder: (id) =>
-      hasEntries(id) || isEditingInPlaceholder(id)
-        ? { ...PLACEHOLDER_THREAD, id }
-        : null,
+      hasEntries(id) || hasDraft(id) ? { ...PLACEHOLDER_THREAD, id } : null,
 
     /** Calls `listener` when the conversations with entries change. */
     subscribeToChanges: (listener) =>

@@ -4,11 +4,15 @@ import { Button } from "../buttons/Button.jsx";
 import { ErrorBanner } from "../feedback/ErrorBanner.jsx";
 import { Dialog } from "./Dialog.jsx";
 
-/** A Dialog with confirm and cancel buttons, and the `error` of a failed attempt. */
+/**
+ * A Dialog with confirm and cancel buttons, and the `error` of a failed attempt.
+ * It cannot be closed while `isBusy`, since closing would not cancel the request.
+ */
 export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   onConfirm,
+  onClose,
   isDestructive,
   isBusy,
   error,
@@ -17,7 +21,11 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation(undefined, { keyPrefix: "base" });
   return (
-    <Dialog tone={isDestructive ? "danger" : "accent"} {...dialogProps}>
+    <Dialog
+      tone={isDestructive ? "danger" : "accent"}
+      onClose={isBusy ? undefined : onClose}
+      {...dialogProps}
+    >
       {children}
       <ErrorBanner error={error} />
       <Button
@@ -29,7 +37,8 @@ export function ConfirmDialog({
       <Button
         label={cancelLabel ?? t("cancel")}
         variant="outline"
-        onPress={dialogProps.onClose}
+        isDisabled={isBusy}
+        onPress={onClose}
       />
     </Dialog>
   );
