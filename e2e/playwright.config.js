@@ -6,7 +6,7 @@ export default defineConfig({
   testDir: "specs",
   globalSetup: path.join(import.meta.dirname, "support/globalSetup.js"),
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 90_000,

@@ -23,6 +23,8 @@ export function getLaunchOptions() {
     args: [
       "--disable-background-networking",
       "--disable-component-update",
+      // Each browser context would otherwise start three renderers that no test uses.
+      "--disable-features=PreloadTopChromeWebUI,WebUIOmniboxPopup,WebUIOmniboxAimPopup,SpareRendererForSitePerProcess,PaintHolding",
       "--disable-gpu",
       "--disable-quic",
       "--disable-sync",

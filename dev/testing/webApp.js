@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { once } from "node:events";
 import fs from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { text } from "node:stream/consumers";
 import express from "express";
@@ -39,9 +40,14 @@ function hashSources() {
 async function exportWebApp() {
   const markerPath = path.join(OUTPUT_DIRECTORY, `.sources-${hashSources()}`);
   if (fs.existsSync(markerPath)) return;
-  const child = spawnExpo(["export", "--platform", "web"], {
-    stdio: ["ignore", "pipe", "pipe"],
-  });
+  // Metro's default on 2 cores is 1 worker.
+  const workerCount = String(availableParallelism());
+  const child = spawnExpo(
+    ["export", "--platform", "web", "--max-workers", workerCount],
+    {
+      stdio: ["ignore", "pipe", "pipe"],
+    }
+  );
   const [[exitCode], stdout, stderr] = await Promise.all([
     once(child, "close"),
     text(child.stdout),
