@@ -18,8 +18,6 @@ export function getMessageRow(page, text) {
     .filter({ has: page.getByText(text, { exact: true }) });
 }
 
-export { getButton };
-
 /** Opens the room or thread `title` from the tab `tabName`. */
 export async function openChat(page, title, tabName = "Rooms") {
   await selectTab(page, tabName);
